@@ -1,0 +1,41 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = ['@reduxjs', 'immer', 'react-redux', '@gorhom'];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/backend/', '<rootDir>/benchmarks/'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/'],
+};
+
+const nodeConfig = {
+  ...sharedConfig,
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
+};
+
+/** Screens, components and native adapters run once for each phone platform. */
+const createPlatformProject = (platform) => ({
+  ...sharedConfig,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx', '<rootDir>/services/native/**/*.test.ts'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  // The React Native build of axios resolves with `data: undefined` under Jest.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+  ),
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeConfig,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: [...sharedConfig.testPathIgnorePatterns, '<rootDir>/services/native/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,118 @@
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { timestamptz } from '../../core/columns.js';
+import { JOB_STATUSES, NOTE_KINDS } from '../../core/rules.js';
+import { users } from '../accounts/accounts.tables.js';
+import { customers } from '../customers/customers.tables.js';
+import { createOrgIdColumn } from '../organizations/organizations.tables.js';
+
+export const jobStatusEnum = pgEnum('job_status', JOB_STATUSES);
+export const noteKindEnum = pgEnum('note_kind', NOTE_KINDS);
+
+const createUserIdColumn = () => uuid().references(() => users.id);
+
+export const jobs = pgTable(
+  'jobs',
+  {
+    id: uuid().primaryKey(),
+    orgId: createOrgIdColumn(),
+    number: integer().notNull(),
+    customerId: uuid()
+      .notNull()
+      .references(() => customers.id),
+    bike: text().notNull(),
+    address: text().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    collectionAt: timestamptz(),
+    dropoffAt: timestamptz(),
+    assignedMechanicId: createUserIdColumn(),
+    status: jobStatusEnum().notNull(),
+    requirements: text().notNull(),
+    report: text().notNull(),
+    createdAt: timestamptz().notNull(),
+    updatedAt: timestamptz().notNull(),
+    /** Null exactly while the job is open. */
+    completedAt: timestamptz(),
+    version: integer().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.orgId, table.number),
+    index().on(table.orgId, table.completedAt, table.id),
+    index().on(table.customerId),
+  ],
+);
+
+const createJobIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => jobs.id, { onDelete: 'cascade' });
+
+export const serviceItems = pgTable(
+  'service_items',
+  {
+    id: uuid().primaryKey(),
+    jobId: createJobIdColumn(),
+    title: text().notNull(),
+    done: boolean().notNull(),
+    position: integer().notNull(),
+    doneBy: createUserIdColumn(),
+    doneAt: timestamptz(),
+  },
+  (table) => [index().on(table.jobId)],
+);
+
+export const notes = pgTable(
+  'notes',
+  {
+    id: uuid().primaryKey(),
+    jobId: createJobIdColumn(),
+    authorId: createUserIdColumn().notNull(),
+    kind: noteKindEnum().notNull(),
+    body: text().notNull(),
+    createdAt: timestamptz().notNull(),
+  },
+  (table) => [index().on(table.jobId)],
+);
+
+export const media = pgTable(
+  'media',
+  {
+    id: uuid().primaryKey(),
+    jobId: createJobIdColumn(),
+    uploaderId: createUserIdColumn().notNull(),
+    storageKey: text().notNull(),
+    caption: text(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    createdAt: timestamptz().notNull(),
+  },
+  (table) => [index().on(table.jobId)],
+);
+
+export const statusEvents = pgTable(
+  'status_events',
+  {
+    /** The id of the status.change operation. */
+    id: uuid().primaryKey(),
+    jobId: createJobIdColumn(),
+    /** Index in the job's timeline. Clamped times can be equal, so `at` does not order events. */
+    position: integer().notNull(),
+    from: jobStatusEnum().notNull(),
+    to: jobStatusEnum().notNull(),
+    byUserId: createUserIdColumn().notNull(),
+    at: timestamptz().notNull(),
+    superseded: boolean().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.jobId, table.position)],
+);

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { ROLES } from '../../core/rules.js';
+import { idSchema } from '../../core/validation.js';
+
+export const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
+
+export const memberSchema = z
+  .object({
+    id: idSchema,
+    orgId: idSchema,
+    userId: idSchema,
+    role: roleSchema,
+    active: z.boolean(),
+    displayName: z.string(),
+    phone: z.string().nullable(),
+  })
+  .meta({ id: 'Member' });
+
+export type Member = z.infer<typeof memberSchema>;

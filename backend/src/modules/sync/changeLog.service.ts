@@ -1,0 +1,29 @@
+import { sql } from 'drizzle-orm';
+
+import type { Queryable } from '../../core/database.js';
+import type { changeLog } from './sync.tables.js';
+
+/** The NOTIFY channel. The payload is the id of the organization that changed. */
+export const CHANGE_CHANNEL = 'organization_changed';
+
+export type EntityChange = Pick<typeof changeLog.$inferSelect, 'entityType' | 'entityId'>;
+
+/** The caller must hold the organization lock, which makes sequence order equal commit order. */
+export async function appendChanges(transaction: Queryable, orgId: string, changes: EntityChange[]): Promise<void> {
+  if (changes.length === 0) return;
+  const entityTypes = sql.param(changes.map((change) => change.entityType));
+  const entityIds = sql.param(changes.map((change) => change.entityId));
+  await transaction.execute(sql`
+    WITH counter AS (
+      UPDATE organizations SET change_sequence = change_sequence + ${changes.length}
+      WHERE id = ${orgId}
+      RETURNING id, change_sequence - ${changes.length} AS previous_sequence
+    ), inserted AS (
+      INSERT INTO change_log (org_id, sequence, entity_type, entity_id)
+      SELECT counter.id, counter.previous_sequence + change.ordinality, change.entity_type, change.entity_id
+      FROM counter, unnest(${entityTypes}::entity_type[], ${entityIds}::uuid[])
+        WITH ORDINALITY AS change (entity_type, entity_id, ordinality)
+    )
+    SELECT pg_notify(${CHANGE_CHANNEL}, ${orgId})
+  `);
+}

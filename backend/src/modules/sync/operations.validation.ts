@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../../core/rules.js';
+import { dateTimeSchema, idSchema, nameSchema } from '../../core/validation.js';
+import { customerFieldsSchema, newCustomerSchema } from '../customers/customers.validation.js';
+import { jobFieldsSchema, jobStatusSchema, noteBodySchema, noteKindSchema } from '../jobs/jobs.validation.js';
+import { organizationFieldsSchema } from '../organizations/organizations.validation.js';
+import { templateFieldsSchema } from '../templates/templates.validation.js';
+
+function defineOperation<Op extends string, Payload extends z.ZodRawShape>(op: Op, payload: Payload) {
+  return z.object({ id: idSchema, op: z.literal(op), createdAt: dateTimeSchema, payload: z.object(payload) });
+}
+
+const jobId = idSchema;
+const customerId = idSchema;
+const serviceItemId = idSchema;
+const templateId = idSchema;
+
+export const operationSchema = z
+  .discriminatedUnion('op', [
+    defineOperation('job.create', {
+      jobId,
+      ...jobFieldsSchema.partial().shape,
+      customerId,
+      serviceItems: z
+        .array(z.object({ id: idSchema, title: nameSchema }))
+        .max(LIMITS.MAX_SERVICE_ITEMS_PER_JOB)
+        .optional(),
+    }),
+    defineOperation('job.update', {
+      jobId,
+      changedFields: jobFieldsSchema.partial(),
+      baseValues: jobFieldsSchema.partial(),
+    }).extend({ version: z.int32().min(0) }),
+    defineOperation('job.delete', { jobId }),
+    defineOperation('status.change', { jobId, from: jobStatusSchema, to: jobStatusSchema }),
+    defineOperation('note.create', { jobId, noteId: idSchema, kind: noteKindSchema, body: noteBodySchema }),
+    defineOperation('serviceItem.create', { jobId, serviceItemId, title: nameSchema }),
+    defineOperation('serviceItem.rename', { jobId, serviceItemId, title: nameSchema }),
+    defineOperation('serviceItem.reorder', {
+      jobId,
+      serviceItemId,
+      position: z.int32().min(0).describe('The new index of the item. An index past the end moves it to the end.'),
+    }),
+    defineOperation('serviceItem.delete', { jobId, serviceItemId }),
+    defineOperation('serviceItem.setDone', { jobId, serviceItemId, done: z.boolean() }),
+    defineOperation('customer.create', { customerId, ...newCustomerSchema.shape }),
+    defineOperation('customer.update', {
+      customerId,
+      changedFields: customerFieldsSchema.partial(),
+      baseValues: customerFieldsSchema.partial(),
+    }),
+    defineOperation('customer.delete', { customerId }),
+    defineOperation('template.save', { templateId, ...templateFieldsSchema.shape }),
+    defineOperation('template.delete', { templateId }),
+    defineOperation('organization.update', organizationFieldsSchema.partial().shape),
+  ])
+  .meta({ id: 'Operation' });
+
+export type Operation = z.infer<typeof operationSchema>;

@@ -1,0 +1,12 @@
+import type { Route } from './core/route.js';
+import { accountRoutes } from './modules/accounts/accounts.routes.js';
+import { healthRoutes } from './modules/health/health.routes.js';
+import { organizationRoutes } from './modules/organizations/organizations.routes.js';
+
+export const routes: Route[] = [
+  // Service
+  ...healthRoutes,
+  // Accounts and access
+  ...accountRoutes,
+  ...organizationRoutes,
+];

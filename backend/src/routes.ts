@@ -1,11 +1,14 @@
 import type { Route } from './core/route.js';
 import { accountRoutes } from './modules/accounts/accounts.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
+import { mediaRoutes } from './modules/media/media.routes.js';
 import { organizationRoutes } from './modules/organizations/organizations.routes.js';
 
 export const routes: Route[] = [
   // Service
   ...healthRoutes,
+  // Files
+  ...mediaRoutes,
   // Accounts and access
   ...accountRoutes,
   ...organizationRoutes,

@@ -1,8 +1,46 @@
-import { rm } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { AppContext } from '../../core/context.js';
 import { describeError } from '../../core/logger.js';
+import type { PhotoSize } from './media.validation.js';
+
+/** The path of the full-size file, relative to MEDIA_DIRECTORY. */
+export const getStorageKey = (orgId: string, jobId: string, mediaId: string) => `${orgId}/${jobId}/${mediaId}.jpg`;
+
+function getFilePath({ config }: AppContext, storageKey: string, size: PhotoSize): string {
+  const relativePath = size === 'full' ? storageKey : storageKey.replace(/\.jpg$/, '.thumbnail.jpg');
+  return path.resolve(config.MEDIA_DIRECTORY, relativePath);
+}
+
+/** A new directory entry survives a power failure only after its directory is flushed. Windows has no such call. */
+async function flushDirectory(directory: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Resolves when both files are durable. */
+export async function writePhotoFiles(
+  context: AppContext,
+  storageKey: string,
+  files: Record<PhotoSize, Buffer>,
+): Promise<void> {
+  const jobDirectory = path.dirname(getFilePath(context, storageKey, 'full'));
+  const organizationDirectory = path.dirname(jobDirectory);
+  await mkdir(jobDirectory, { recursive: true });
+  await writeFile(getFilePath(context, storageKey, 'full'), files.full, { flush: true });
+  await writeFile(getFilePath(context, storageKey, 'thumbnail'), files.thumbnail, { flush: true });
+  await Promise.all([jobDirectory, organizationDirectory, context.config.MEDIA_DIRECTORY].map(flushDirectory));
+}
+
+/** Returns null if the file does not exist. */
+export function readPhotoFile(context: AppContext, storageKey: string, size: PhotoSize): Promise<Buffer | null> {
+  return readFile(getFilePath(context, storageKey, size)).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'ENOENT') return null;
+    throw error;
+  });
+}
 
 /** Runs after the commit that deleted the rows, so a failure is logged and does not fail the request. */
 async function deleteDirectory({ config, logger }: AppContext, ...segments: string[]): Promise<void> {

@@ -3,6 +3,7 @@ import { accountRoutes } from './modules/accounts/accounts.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { mediaRoutes } from './modules/media/media.routes.js';
 import { organizationRoutes } from './modules/organizations/organizations.routes.js';
+import { syncRoutes } from './modules/sync/sync.routes.js';
 
 export const routes: Route[] = [
   // Service
@@ -12,4 +13,6 @@ export const routes: Route[] = [
   // Accounts and access
   ...accountRoutes,
   ...organizationRoutes,
+  // Workshop data
+  ...syncRoutes,
 ];

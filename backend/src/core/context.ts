@@ -1,5 +1,6 @@
 import type { Config } from '../config/config.js';
-import { connectDatabase, type Database } from './database.js';
+import { ChangeListener } from '../modules/sync/changeListener.js';
+import { connectDatabase, type Database, getClientConfig } from './database.js';
 import { createLogger, type Logger } from './logger.js';
 
 /** The resources of one server instance. */
@@ -7,14 +8,18 @@ export interface AppContext {
   config: Config;
   logger: Logger;
   database: Database;
+  changeListener: ChangeListener;
 }
 
 export async function openContext(config: Config): Promise<AppContext> {
   const logger = createLogger(config.LOG_LEVEL);
   const database = await connectDatabase(config.DATABASE_URL, logger);
-  return { config, logger, database };
+  const changeListener = new ChangeListener(getClientConfig(config.DATABASE_URL), logger);
+  await changeListener.connect();
+  return { config, logger, database, changeListener };
 }
 
 export async function closeContext(context: AppContext): Promise<void> {
+  await context.changeListener.close();
   await context.database.$client.end();
 }

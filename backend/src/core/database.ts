@@ -14,9 +14,20 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const CONNECTION_TIMEOUT_MS = 10_000;
+const TCP_KEEP_ALIVE_DELAY_MS = 30_000;
+
+export function getClientConfig(databaseUrl: string): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without probes, an idle LISTEN connection does not detect that its peer is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: TCP_KEEP_ALIVE_DELAY_MS,
+  };
+}
 
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new pg.Pool(getClientConfig(databaseUrl));
   // An 'error' event without a listener ends the process. The pool listens to its idle clients only.
   const logConnectionError = (error: Error) => logger.warn('database connection lost', { error: error.message });
   pool.on('error', logConnectionError);

@@ -1,8 +1,6 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import type { z } from 'zod';
 
-import { operationSchema } from '../modules/sync/operations.validation.js';
-import { changeFeedSchema, syncResponseSchema } from '../modules/sync/sync.validation.js';
 import { errorBodySchema } from './errors.js';
 import type { Authentication, Route } from './route.js';
 import { SHARED_RULES } from './rules.js';
@@ -15,9 +13,9 @@ const SECURITY: Record<Authentication, RouteConfig['security']> = {
 
 const describeJson = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
-function describeBody({ body, multipartBody }: Route) {
+function describeBody({ body, documentedBody, multipartBody }: Route) {
   if (multipartBody) return { required: true, content: { 'multipart/form-data': { schema: multipartBody } } };
-  return body && { required: true, content: describeJson(body) };
+  return body && { required: true, content: describeJson(documentedBody ?? body) };
 }
 
 function describeRoute(route: Route): RouteConfig {
@@ -44,7 +42,7 @@ export function buildOpenApiDocument(routes: Route[]) {
   registry.registerComponent('schemas', 'SharedRules', { const: SHARED_RULES });
   for (const route of routes) registry.registerPath(describeRoute(route));
 
-  return new OpenApiGeneratorV31([...registry.definitions, operationSchema, changeFeedSchema, syncResponseSchema], {
+  return new OpenApiGeneratorV31(registry.definitions, {
     sortComponents: 'alphabetically',
   }).generateDocument({ openapi: '3.1.0', info: { title: 'Spokeday API', version: '1.0.0' } });
 }

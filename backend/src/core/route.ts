@@ -18,6 +18,8 @@ export interface RouteSpec<Params = unknown, Query = unknown, Body = unknown, Re
   params?: z.ZodType<Params> & z.ZodObject;
   query?: z.ZodType<Query> & z.ZodObject;
   body?: z.ZodType<Body>;
+  /** Documented in place of `body`, when the handler validates part of the body itself. */
+  documentedBody?: z.ZodType;
   /** Documents a multipart body, which the handler reads after it has authorized the caller. */
   multipartBody?: z.ZodObject;
   status: number;

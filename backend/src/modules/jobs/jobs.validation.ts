@@ -98,3 +98,4 @@ export const jobSchema = z
 
 export type Job = z.infer<typeof jobSchema>;
 export type JobFields = z.infer<typeof jobFieldsSchema>;
+export type ServiceItem = z.infer<typeof serviceItemSchema>;

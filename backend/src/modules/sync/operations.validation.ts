@@ -58,3 +58,7 @@ export const operationSchema = z
   .meta({ id: 'Operation' });
 
 export type Operation = z.infer<typeof operationSchema>;
+export type OperationOf<Op extends Operation['op']> = Extract<Operation, { op: Op }>;
+
+/** An operation before it is given its id and time. */
+export type OperationContent = { [Op in Operation['op']]: Omit<OperationOf<Op>, 'id' | 'createdAt'> }[Operation['op']];

@@ -1,0 +1,48 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+
+import { matchAnyId } from '../../core/bulkWrite.js';
+import type { Queryable } from '../../core/database.js';
+import { jobs } from './jobs.tables.js';
+import type { Job } from './jobs.validation.js';
+
+/** The format of `Date.toISOString`, whatever the session's time zone. */
+const formatTime = (column: string) => `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+const selectChildren = (table: string, order: string, columns: string) => `array_to_json(ARRAY(
+  SELECT child FROM (
+    SELECT id, job_id AS "jobId", ${columns} FROM ${table} WHERE job_id = jobs.id ORDER BY ${order}
+  ) child
+))`;
+
+const SERVICE_ITEM_COLUMNS = `title, done, position, done_by AS "doneBy", ${formatTime('done_at')} AS "doneAt"`;
+const NOTE_COLUMNS = `author_id AS "authorId", kind, body, ${formatTime('created_at')} AS "createdAt"`;
+const MEDIA_COLUMNS = `uploader_id AS "uploaderId", storage_key AS "storageKey", caption, width, height,
+  'done' AS "uploadState", ${formatTime('created_at')} AS "createdAt"`;
+const STATUS_EVENT_COLUMNS = `"from", "to", by_user_id AS "byUserId", ${formatTime('"at"')} AS "at", superseded`;
+
+/** The properties of `Job`, selected from a row of `jobs`. */
+const JOB_COLUMNS = sql.raw(`
+  id, org_id AS "orgId", number, customer_id AS "customerId", bike, address, lat, lng,
+  ${formatTime('collection_at')} AS "collectionAt",
+  ${formatTime('dropoff_at')} AS "dropoffAt",
+  assigned_mechanic_id AS "assignedMechanicId", requirements, report, status, version,
+  ${formatTime('created_at')} AS "createdAt",
+  ${formatTime('updated_at')} AS "updatedAt",
+  ${formatTime('completed_at')} AS "completedAt",
+  ${selectChildren('service_items', 'position', SERVICE_ITEM_COLUMNS)} AS "serviceItems",
+  ${selectChildren('notes', 'created_at, id', NOTE_COLUMNS)} AS notes,
+  ${selectChildren('media', 'created_at, id', MEDIA_COLUMNS)} AS media,
+  ${selectChildren('status_events', 'position', STATUS_EVENT_COLUMNS)} AS "statusEvents"
+`);
+
+/** Returns jobs with their child rows: open jobs first, then the most recently finished. */
+export async function listJobs(database: Queryable, orgId: string, condition: SQL): Promise<Job[]> {
+  const { rows } = await database.execute<Job>(sql`
+    SELECT ${JOB_COLUMNS} FROM jobs WHERE ${and(eq(jobs.orgId, orgId), condition)} ORDER BY completed_at DESC, id DESC
+  `);
+  return rows;
+}
+
+export async function listJobsById(database: Queryable, orgId: string, jobIds: string[]): Promise<Job[]> {
+  return jobIds.length === 0 ? [] : listJobs(database, orgId, matchAnyId(jobs.id, jobIds));
+}

@@ -10,6 +10,7 @@ import { ApiError } from './core/errors.js';
 import { createRequestLogger } from './core/logger.js';
 import { buildOpenApiDocument } from './core/openapi.js';
 import { LIMITS } from './core/rules.js';
+import { createAuthPageMiddleware } from './modules/auth/auth.pages.js';
 import { routes } from './routes.js';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -29,6 +30,7 @@ export function createApp(context: AppContext): Express {
   app.use(cors({ origin: getAllowedOrigins(config.AUTH_REDIRECT_URIS), maxAge: PREFLIGHT_CACHE_SECONDS }));
   app.use(compression());
   app.use(express.json({ limit: LIMITS.MAX_SYNC_BYTES }));
+  app.use('/auth', createAuthPageMiddleware(config.AUTH_REDIRECT_URIS));
 
   const openApiDocument = buildOpenApiDocument(routes);
   app.get('/openapi.json', (_request, response) => response.json(openApiDocument));

@@ -1,7 +1,11 @@
 import type { Route } from './core/route.js';
 import { accountRoutes } from './modules/accounts/accounts.routes.js';
+import { apiTokenRoutes } from './modules/apiTokens/apiTokens.routes.js';
+import { authRoutes } from './modules/auth/auth.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
+import { inviteRoutes } from './modules/invites/invites.routes.js';
 import { mediaRoutes } from './modules/media/media.routes.js';
+import { memberRoutes } from './modules/members/members.routes.js';
 import { organizationRoutes } from './modules/organizations/organizations.routes.js';
 import { syncRoutes } from './modules/sync/sync.routes.js';
 
@@ -11,8 +15,12 @@ export const routes: Route[] = [
   // Files
   ...mediaRoutes,
   // Accounts and access
+  ...authRoutes,
   ...accountRoutes,
   ...organizationRoutes,
+  ...memberRoutes,
+  ...inviteRoutes,
+  ...apiTokenRoutes,
   // Workshop data
   ...syncRoutes,
 ];

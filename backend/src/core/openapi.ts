@@ -13,7 +13,8 @@ const SECURITY: Record<Authentication, RouteConfig['security']> = {
 
 const describeJson = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
-function describeBody({ body, documentedBody, multipartBody }: Route) {
+function describeBody({ body, documentedBody, multipartBody, formBody }: Route) {
+  if (formBody) return { required: true, content: { 'application/x-www-form-urlencoded': { schema: formBody } } };
   if (multipartBody) return { required: true, content: { 'multipart/form-data': { schema: multipartBody } } };
   return body && { required: true, content: describeJson(documentedBody ?? body) };
 }

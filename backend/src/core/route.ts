@@ -22,6 +22,8 @@ export interface RouteSpec<Params = unknown, Query = unknown, Body = unknown, Re
   documentedBody?: z.ZodType;
   /** Documents a multipart body, which the handler reads after it has authorized the caller. */
   multipartBody?: z.ZodObject;
+  /** Documents a URL-encoded form, which the handler validates so that it can show errors in a page. */
+  formBody?: z.ZodObject;
   status: number;
   /** Schema of the JSON that the handler returns. */
   result?: z.ZodType<Result>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ROLES } from '../../core/rules.js';
-import { idSchema } from '../../core/validation.js';
+import { idSchema, organizationParamsSchema } from '../../core/validation.js';
 
 export const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
 
@@ -16,5 +16,9 @@ export const memberSchema = z
     phone: z.string().nullable(),
   })
   .meta({ id: 'Member' });
+
+export const memberListSchema = z.object({ members: z.array(memberSchema) }).meta({ id: 'MemberList' });
+
+export const memberParamsSchema = organizationParamsSchema.extend({ userId: idSchema });
 
 export type Member = z.infer<typeof memberSchema>;

@@ -1,0 +1,50 @@
+import type { CoreServices } from './coreServices';
+
+export interface DialogButton<Value> {
+  label: string;
+  value: Value;
+  isDestructive?: boolean;
+}
+
+export interface DialogRequest<Value> {
+  title: string;
+  message: string;
+  /** Android's alert holds three buttons, one of which is Cancel. */
+  buttons: [] | [DialogButton<Value>] | [DialogButton<Value>, DialogButton<Value>];
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
+}
+
+export interface DialogService {
+  /** Resolves to the value of the chosen button, or to null when the user cancels. */
+  showDialog<Value>(request: DialogRequest<Value>): Promise<Value | null>;
+}
+
+export interface AuthorizationGrant {
+  code: string;
+  codeVerifier: string;
+}
+
+export interface SignInService {
+  /** Opens the backend's sign-in page in the system browser. Resolves to null when the user closes it. */
+  requestAuthorization(): Promise<AuthorizationGrant | null>;
+}
+
+export interface Destination {
+  address: string;
+  lat: number | null;
+  lng: number | null;
+}
+
+/** Each method resolves to false when no app opened. */
+export interface LinkService {
+  openDialer(phone: string): Promise<boolean>;
+  openDirections(destination: Destination): Promise<boolean>;
+}
+
+/** Everything that the entry point hands to the root component. */
+export interface Services extends CoreServices {
+  dialogs: DialogService;
+  links: LinkService;
+  signIn: SignInService;
+}

@@ -1,0 +1,29 @@
+import type { OutboxEntry } from '../../domain/outbox/entries';
+import { recordFailedAttempt } from '../../domain/outbox/queue';
+import type { RequestFailure } from '../../services/api/requestFailure';
+import { matchEntries } from './Outbox';
+import type { SyncContext } from './syncContext';
+
+/** 401 ends the session, and the outbox waits for the same user. 408 and 429 are transient. */
+const NON_REFUSAL_STATUSES = [401, 408, 429];
+
+/** True when repeating the request cannot succeed. */
+export function isRefusal({ status }: RequestFailure): boolean {
+  return status !== null && status >= 400 && status < 500 && !NON_REFUSAL_STATUSES.includes(status);
+}
+
+/** Flags `entry`, or counts an attempt. A missing connection, an abort and a suspended app change nothing. */
+export async function recordSendFailure(
+  { outbox, services }: SyncContext,
+  entry: OutboxEntry,
+  failure: RequestFailure,
+): Promise<void> {
+  if (isRefusal(failure)) return outbox.rejectEntry(entry, failure.code);
+
+  const isServerFailure = failure.status !== null && failure.status !== 401;
+  const isForegroundTimeout = failure.code === 'TIMEOUT' && services.appState.isForeground();
+  if (!isServerFailure && !isForegroundTimeout) return;
+  await outbox.updateEntries(matchEntries([entry]), (current) =>
+    recordFailedAttempt(current, failure.code, services.clock.getTime()),
+  );
+}

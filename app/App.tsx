@@ -1,0 +1,10 @@
+import { ServicesContext } from '../contexts/ServicesContext';
+import type { Services } from '../services/types';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps) {
+  return <ServicesContext value={services} />;
+}

@@ -1,4 +1,4 @@
-import { ServicesContext } from '../contexts/ServicesContext';
+import { ServicesProvider } from '../contexts/ServicesContext';
 import type { Services } from '../services/types';
 
 interface AppProps {
@@ -6,5 +6,5 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps) {
-  return <ServicesContext value={services} />;
+  return <ServicesProvider value={services} />;
 }

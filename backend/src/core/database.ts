@@ -1,5 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
@@ -13,6 +15,7 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATIONS_TABLE = 'drizzle.__drizzle_migrations';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const TCP_KEEP_ALIVE_DELAY_MS = 30_000;
 
@@ -42,6 +45,27 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
   return drizzle(pool, { casing: 'snake_case' });
 }
 
+/** Runs `runQueries` in a read-only transaction in which every query sees the same committed state. */
+export function readConsistently<Result>(database: Queryable, runQueries: (transaction: Queryable) => Promise<Result>) {
+  return database.transaction(runQueries, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+}
+
 export async function migrateDatabase(database: Database): Promise<void> {
   await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+}
+
+/** Returns 0 when no migration has run. */
+async function getLastMigrationTime(database: Database): Promise<number> {
+  const { rowCount } = await database.execute(sql`SELECT WHERE to_regclass(${MIGRATIONS_TABLE}) IS NOT NULL`);
+  if (rowCount === 0) return 0;
+  const { rows } = await database.execute(sql`SELECT max(created_at) AS time FROM ${sql.raw(MIGRATIONS_TABLE)}`);
+  return Number(rows[0]?.time);
+}
+
+export async function requireMigratedDatabase(database: Database): Promise<void> {
+  const lastMigrationTime = await getLastMigrationTime(database);
+  const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
+  if (migrations.some((migration) => migration.folderMillis > lastMigrationTime)) {
+    throw new Error('The database at DATABASE_URL has pending migrations. Run `npm run db:migrate`.');
+  }
 }

@@ -1,7 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import type { Database, Queryable } from '../../core/database.js';
+import { type Database, type Queryable, readConsistently } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
 import { LIMITS } from '../../core/rules.js';
 import type { Caller } from '../auth/tokens.service.js';
@@ -18,7 +18,6 @@ import type { ChangeFeed } from './sync.validation.js';
 
 /** Above this, a snapshot is cheaper to send than the changes. */
 const MAX_CHANGED_JOBS = 3 * LIMITS.MAX_CACHED_FINISHED_JOBS;
-const CONSISTENT_READ = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 
 /** Returns the organization, its newest cursor, and the sequence of `since` if the change log has that cursor. */
 async function readFeedPosition(database: Queryable, caller: Caller, orgId: string, since: string | null) {
@@ -58,7 +57,7 @@ export function readSnapshot(database: Database, caller: Caller, orgId: string):
       ORDER BY completed_at DESC, id DESC LIMIT ${LIMITS.MAX_CACHED_FINISHED_JOBS}
     )
   ))`;
-  return database.transaction(async (transaction) => {
+  return readConsistently(database, async (transaction) => {
     const { cursor, organization } = await readFeedPosition(transaction, caller, orgId, null);
     return {
       cursor,
@@ -69,7 +68,7 @@ export function readSnapshot(database: Database, caller: Caller, orgId: string):
       templates: await listTemplates(transaction, orgId),
       deletedIds: [],
     };
-  }, CONSISTENT_READ);
+  });
 }
 
 async function readDelta(transaction: Queryable, caller: Caller, orgId: string, since: string | null) {
@@ -102,5 +101,5 @@ export async function readChanges(
   if (cursor === since) {
     return { cursor, organization, jobs: [], customers: [], members: [], templates: [], deletedIds: [] };
   }
-  return database.transaction((transaction) => readDelta(transaction, caller, orgId, since), CONSISTENT_READ);
+  return readConsistently(database, (transaction) => readDelta(transaction, caller, orgId, since));
 }

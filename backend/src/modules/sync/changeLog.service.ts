@@ -6,6 +6,8 @@ import type { changeLog } from './sync.tables.js';
 /** The NOTIFY channel. The payload is the id of the organization that changed. */
 export const CHANGE_CHANNEL = 'organization_changed';
 
+const RETENTION_DAYS = 30;
+
 export type EntityChange = Pick<typeof changeLog.$inferSelect, 'entityType' | 'entityId'>;
 
 /** The caller must hold the organization lock, which makes sequence order equal commit order. */
@@ -25,5 +27,20 @@ export async function appendChanges(transaction: Queryable, orgId: string, chang
         WITH ORDINALITY AS change (entity_type, entity_id, ordinality)
     )
     SELECT pg_notify(${CHANGE_CHANNEL}, ${orgId})
+  `);
+}
+
+/**
+ * Deletes a prefix of each organization's log, so every change after a known cursor is still there.
+ * The newest expired change stays: it is the cursor of a phone that was up to date when the retention period began.
+ */
+export async function pruneChangeLog(database: Queryable): Promise<void> {
+  await database.execute(sql`
+    DELETE FROM change_log USING (
+      SELECT org_id, max(sequence) AS sequence FROM change_log
+      WHERE created_at < now() - make_interval(days => ${RETENTION_DAYS})
+      GROUP BY org_id
+    ) newest_expired
+    WHERE change_log.org_id = newest_expired.org_id AND change_log.sequence < newest_expired.sequence
   `);
 }

@@ -1,0 +1,21 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener, type Server } from 'node:http';
+
+/** Longer than the 60 s idle timeout of common proxies, so a proxy never reuses a connection that is being closed. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+export function createHttpServer(app: RequestListener): Server {
+  return createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+}
+
+/** Stops accepting connections, and closes each open one after its response or after SHUTDOWN_TIMEOUT_MS. */
+export async function closeHttpServer(server: Server): Promise<void> {
+  // `close` ends only the connections that are idle when it is called.
+  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(server.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(shutdownTimer);
+}

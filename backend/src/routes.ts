@@ -2,8 +2,11 @@ import type { Route } from './core/route.js';
 import { accountRoutes } from './modules/accounts/accounts.routes.js';
 import { apiTokenRoutes } from './modules/apiTokens/apiTokens.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
+import { customerRoutes } from './modules/customers/customers.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
+import { historyRoutes } from './modules/history/history.routes.js';
 import { inviteRoutes } from './modules/invites/invites.routes.js';
+import { jobRoutes } from './modules/jobs/jobs.routes.js';
 import { mediaRoutes } from './modules/media/media.routes.js';
 import { memberRoutes } from './modules/members/members.routes.js';
 import { organizationRoutes } from './modules/organizations/organizations.routes.js';
@@ -23,4 +26,7 @@ export const routes: Route[] = [
   ...apiTokenRoutes,
   // Workshop data
   ...syncRoutes,
+  ...historyRoutes,
+  ...jobRoutes,
+  ...customerRoutes,
 ];

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { LIMITS } from '../../src/core/rules.js';
 import type { Job } from '../../src/modules/jobs/jobs.validation.js';
 import type { Operation, OperationOf } from '../../src/modules/sync/operations.validation.js';
 import type { ChangeFeed, OperationResult } from '../../src/modules/sync/sync.validation.js';
@@ -47,4 +48,18 @@ export function createSyncClient({ api }: { api: ReturnType<typeof createApiClie
   }
 
   return { postOperations, sendOperation, applyOperation, requestFeed, readFeed, readJob, createCustomer, createJob };
+}
+
+/** Creates jobs of one customer that were all cancelled at the same time, and returns their ids. */
+export async function createCancelledJobs(client: ReturnType<typeof createSyncClient>, jobCount: number) {
+  const customerId = await client.createCustomer();
+  const createdAt = new Date().toISOString();
+  const jobIds = Array.from({ length: jobCount }, () => randomUUID());
+  const operations = jobIds.flatMap((jobId) => [
+    buildOperation('job.create', { jobId, customerId }),
+    buildOperation('status.change', { jobId, from: 'booked', to: 'cancelled' }, { createdAt }),
+  ]);
+  while (operations.length > 0)
+    await client.postOperations(operations.splice(0, LIMITS.MAX_SYNC_OPERATIONS)).expect(200);
+  return jobIds;
 }

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { matchAnyId } from '../../core/bulkWrite.js';
 import type { Queryable } from '../../core/database.js';
+import { ApiError } from '../../core/errors.js';
 import { customers } from './customers.tables.js';
 import type { Customer } from './customers.validation.js';
 
@@ -14,4 +15,10 @@ export async function listCustomers(database: Queryable, orgId: string, customer
     .from(customers)
     .where(and(eq(customers.orgId, orgId), customerIds && matchAnyId(id, customerIds)))
     .orderBy(name, id);
+}
+
+export async function getCustomer(database: Queryable, orgId: string, customerId: string): Promise<Customer> {
+  const [customer] = await listCustomers(database, orgId, [customerId]);
+  if (!customer) throw new ApiError('CUSTOMER_NOT_FOUND', `customer ${customerId} does not exist`);
+  return customer;
 }

@@ -2,6 +2,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../core/bulkWrite.js';
 import type { Queryable } from '../../core/database.js';
+import { ApiError } from '../../core/errors.js';
 import { jobs } from './jobs.tables.js';
 import type { Job } from './jobs.validation.js';
 
@@ -30,7 +31,7 @@ const JOB_COLUMNS = sql.raw(`
   ${formatTime('updated_at')} AS "updatedAt",
   ${formatTime('completed_at')} AS "completedAt",
   ${selectChildren('service_items', 'position', SERVICE_ITEM_COLUMNS)} AS "serviceItems",
-  ${selectChildren('notes', 'created_at, id', NOTE_COLUMNS)} AS notes,
+  ${selectChildren('notes', 'created_at, sequence', NOTE_COLUMNS)} AS notes,
   ${selectChildren('media', 'created_at, id', MEDIA_COLUMNS)} AS media,
   ${selectChildren('status_events', 'position', STATUS_EVENT_COLUMNS)} AS "statusEvents"
 `);
@@ -45,4 +46,10 @@ export async function listJobs(database: Queryable, orgId: string, condition: SQ
 
 export async function listJobsById(database: Queryable, orgId: string, jobIds: string[]): Promise<Job[]> {
   return jobIds.length === 0 ? [] : listJobs(database, orgId, matchAnyId(jobs.id, jobIds));
+}
+
+export async function getJob(database: Queryable, orgId: string, jobId: string): Promise<Job> {
+  const [job] = await listJobsById(database, orgId, [jobId]);
+  if (!job) throw new ApiError('JOB_NOT_FOUND', `job ${jobId} does not exist`);
+  return job;
 }

@@ -1,4 +1,6 @@
+import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   doublePrecision,
   index,
@@ -10,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { timestamptz } from '../../core/columns.js';
+import { createSearchTextColumn, timestamptz } from '../../core/columns.js';
 import { JOB_STATUSES, NOTE_KINDS } from '../../core/rules.js';
 import { users } from '../accounts/accounts.tables.js';
 import { customers } from '../customers/customers.tables.js';
@@ -45,11 +47,13 @@ export const jobs = pgTable(
     /** Null exactly while the job is open. */
     completedAt: timestamptz(),
     version: integer().notNull(),
+    searchText: createSearchTextColumn(sql`'#' || number::text || chr(10) || bike || chr(10) || address`),
   },
   (table) => [
     uniqueIndex().on(table.orgId, table.number),
     index().on(table.orgId, table.completedAt, table.id),
     index().on(table.customerId),
+    index().using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
 
@@ -81,8 +85,11 @@ export const notes = pgTable(
     kind: noteKindEnum().notNull(),
     body: text().notNull(),
     createdAt: timestamptz().notNull(),
+    /** Orders notes whose times are equal because they were clamped to the server clock. */
+    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    searchText: createSearchTextColumn(sql`body`),
   },
-  (table) => [index().on(table.jobId)],
+  (table) => [index().on(table.jobId), index().using('gin', table.searchText.op('gin_trgm_ops'))],
 );
 
 export const media = pgTable(

@@ -9,6 +9,7 @@ import {
   latitudeSchema,
   longitudeSchema,
   nameSchema,
+  organizationParamsSchema,
 } from '../../core/validation.js';
 
 export const jobStatusSchema = z.enum(JOB_STATUSES).meta({ id: 'JobStatus' });
@@ -40,6 +41,21 @@ export const serviceItemSchema = z
     doneAt: dateTimeSchema.nullable(),
   })
   .meta({ id: 'ServiceItem' });
+
+export const serviceItemPositionSchema = z
+  .int32()
+  .min(0)
+  .describe('The new index of the item. An index past the end moves it to the end.');
+
+export const newServiceItemSchema = z.strictObject({ id: idSchema.optional(), title: nameSchema });
+
+export const serviceItemChangesSchema = z
+  .strictObject({ title: nameSchema, position: serviceItemPositionSchema, done: z.boolean() })
+  .partial()
+  .refine((changes) => Object.keys(changes).length > 0, 'must have title, position or done');
+
+export const jobParamsSchema = organizationParamsSchema.extend({ jobId: idSchema });
+export const serviceItemParamsSchema = jobParamsSchema.extend({ serviceItemId: idSchema });
 
 const noteSchema = z
   .object({

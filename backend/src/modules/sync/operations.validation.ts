@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { LIMITS } from '../../core/rules.js';
 import { dateTimeSchema, idSchema, nameSchema } from '../../core/validation.js';
 import { customerFieldsSchema, newCustomerSchema } from '../customers/customers.validation.js';
-import { jobFieldsSchema, jobStatusSchema, noteBodySchema, noteKindSchema } from '../jobs/jobs.validation.js';
+import {
+  jobFieldsSchema,
+  jobStatusSchema,
+  noteBodySchema,
+  noteKindSchema,
+  serviceItemPositionSchema,
+} from '../jobs/jobs.validation.js';
 import { organizationFieldsSchema } from '../organizations/organizations.validation.js';
 import { templateFieldsSchema } from '../templates/templates.validation.js';
 
@@ -37,11 +43,7 @@ export const operationSchema = z
     defineOperation('note.create', { jobId, noteId: idSchema, kind: noteKindSchema, body: noteBodySchema }),
     defineOperation('serviceItem.create', { jobId, serviceItemId, title: nameSchema }),
     defineOperation('serviceItem.rename', { jobId, serviceItemId, title: nameSchema }),
-    defineOperation('serviceItem.reorder', {
-      jobId,
-      serviceItemId,
-      position: z.int32().min(0).describe('The new index of the item. An index past the end moves it to the end.'),
-    }),
+    defineOperation('serviceItem.reorder', { jobId, serviceItemId, position: serviceItemPositionSchema }),
     defineOperation('serviceItem.delete', { jobId, serviceItemId }),
     defineOperation('serviceItem.setDone', { jobId, serviceItemId, done: z.boolean() }),
     defineOperation('customer.create', { customerId, ...newCustomerSchema.shape }),

@@ -3,6 +3,7 @@ import { accountRoutes } from './modules/accounts/accounts.routes.js';
 import { apiTokenRoutes } from './modules/apiTokens/apiTokens.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { customerRoutes } from './modules/customers/customers.routes.js';
+import { geocodingRoutes } from './modules/geocoding/geocoding.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { historyRoutes } from './modules/history/history.routes.js';
 import { inviteRoutes } from './modules/invites/invites.routes.js';
@@ -17,6 +18,8 @@ export const routes: Route[] = [
   ...healthRoutes,
   // Files
   ...mediaRoutes,
+  // Addresses
+  ...geocodingRoutes,
   // Accounts and access
   ...authRoutes,
   ...accountRoutes,

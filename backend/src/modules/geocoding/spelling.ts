@@ -1,0 +1,52 @@
+import measureEditDistance from 'damerau-levenshtein';
+
+import type { Queryable } from '../../core/database.js';
+import { CANONICAL_FORM_BY_SPELLING } from './abbreviations.js';
+import { findWordsByVariant } from './geocoding.queries.js';
+import { hasDigit, type Word } from './normalization.js';
+
+/** These bound the work for a long text that is not an address. */
+const MAX_CHECKED_WORDS = 12;
+const MAX_WORD_LENGTH = 40;
+const MAX_CORRECTIONS = 200;
+
+/** Returns the word and each deletion of one letter, as the spelling_variants table stores them. */
+const listVariants = (text: string) => [
+  text,
+  ...[...text].map((_, index, letters) => letters.toSpliced(index, 1).join('')),
+];
+
+const listWordSplits = (text: string) =>
+  Array.from({ length: text.length - 1 }, (_, index) => [text.slice(0, index + 1), text.slice(index + 1)]);
+
+const isOneEditApart = (first: string, second: string) =>
+  Math.abs(first.length - second.length) <= 1 && measureEditDistance(first, second).steps === 1;
+
+/**
+ * Returns each address that is one edit from `words` and consists of known words at the edit: a letter or space
+ * inserted or deleted, or a letter replaced or transposed. A word with a digit is never edited.
+ */
+export async function listCorrections(database: Queryable, words: Word[]): Promise<Word[][]> {
+  const checkedWords = words
+    .slice(0, MAX_CHECKED_WORDS)
+    .map((word, index) => ({ ...word, index, joinedText: word.text + (words[index + 1]?.text ?? '') }))
+    .filter(({ text }) => !hasDigit(text) && text.length <= MAX_WORD_LENGTH);
+  const importedWords = await findWordsByVariant(
+    database,
+    checkedWords.flatMap(({ text, joinedText }) => [...listVariants(text), ...listWordSplits(text).flat(), joinedText]),
+  );
+  const knownWords = new Set([...importedWords, ...CANONICAL_FORM_BY_SPELLING.keys()]);
+
+  const corrections = checkedWords.flatMap(({ text, segmentIndex, index, joinedText }) => {
+    const replaceWords = (wordCount: number, texts: string[]) =>
+      words.toSpliced(index, wordCount, ...texts.map((newText) => ({ text: newText, segmentIndex })));
+    const similarWords = text.length > 1 ? [...knownWords].filter((knownWord) => isOneEditApart(text, knownWord)) : [];
+    const wordSplits = listWordSplits(text).filter((parts) => parts.every((part) => knownWords.has(part)));
+    return [
+      ...similarWords.map((similarWord) => replaceWords(1, [similarWord])),
+      ...wordSplits.map((parts) => replaceWords(1, parts)),
+      ...(joinedText !== text && knownWords.has(joinedText) ? [replaceWords(2, [joinedText])] : []),
+    ];
+  });
+  return corrections.slice(0, MAX_CORRECTIONS);
+}

@@ -70,8 +70,8 @@ body::before {
   width: 500px;
   height: 500px;
   background: var(--primary);
-  mask: url(wheel.svg);
-  opacity: 0.05;
+  mask: url(wheel-thin.svg);
+  opacity: 0.1;
 }
 
 main {
@@ -117,6 +117,11 @@ main {
 h1 {
   font-size: 1.25rem;
   font-weight: 600;
+}
+
+.lead,
+.card {
+  text-wrap: balance;
 }
 
 .lead {
@@ -168,6 +173,11 @@ input {
 
 input[name='password'] {
   padding-right: 4rem;
+}
+
+input[name='recoveryCode'] {
+  font-family: ui-monospace, Menlo, monospace;
+  letter-spacing: -0.03em;
 }
 
 input:focus-visible {
@@ -269,7 +279,7 @@ nav {
 
 #recovery-code {
   /* The content box fits three groups of the code, so that it wraps into two equal lines. */
-  padding: 16px max(8px, 50% - 8ch);
+  padding: 16px max(8px, 50% - 7.75ch);
   border-radius: 12px;
   background: var(--primary-tint);
   color: var(--primary);
@@ -278,6 +288,7 @@ nav {
     Menlo,
     monospace;
   text-align: start;
+  word-break: break-all;
   -webkit-user-select: all;
   user-select: all;
 }

@@ -14,6 +14,9 @@ interface Attempt {
   ipAddress: string | undefined;
 }
 
+/** Resolves to undefined for a wrong guess. */
+type VerifyGuess<Result> = () => Promise<Result | undefined>;
+
 /** Counts failed guesses of a secret for each action, by account and by IP address. */
 export class AttemptLimiter {
   private readonly store = new MemoryStore();
@@ -22,30 +25,32 @@ export class AttemptLimiter {
     this.store.init({ windowMs: FAILURE_WINDOW_MINUTES * 60_000 } as Options);
   }
 
-  /**
-   * Runs `verify`, which resolves to undefined for a wrong guess, or throws RATE_LIMITED.
-   * An attempt counts while it runs, so that concurrent guesses cannot exceed a limit.
-   */
-  async runAttempt<Result>(attempt: Attempt, verify: () => Promise<Result | undefined>): Promise<Result | undefined> {
+  /** Runs `verify`, or throws RATE_LIMITED when the IP address or the account is at its limit. */
+  runAttempt<Result>(attempt: Attempt, verify: VerifyGuess<Result>): Promise<Result | undefined> {
     const { action, account, ipAddress = '' } = attempt;
-    const accountKey = `${action}/account/${account}`;
-    const addressKey = `${action}/address/${ipKeyGenerator(ipAddress)}`;
+    // The address comes first, so that a blocked address cannot add account keys to the store.
+    return this.enforceLimit(`${action}/address/${ipKeyGenerator(ipAddress)}`, MAX_FAILURES_PER_ADDRESS, () =>
+      this.enforceLimit(`${action}/account/${account}`, MAX_FAILURES_PER_ACCOUNT, verify),
+    );
+  }
+
+  close(): void {
+    this.store.shutdown();
+  }
+
+  /** An attempt counts while it runs, so that concurrent guesses cannot exceed `limit`. */
+  private async enforceLimit<Result>(key: string, limit: number, verify: VerifyGuess<Result>) {
+    const { totalHits } = await this.store.increment(key);
     let isWrongGuess = false;
     try {
-      const { totalHits: accountCount } = await this.store.increment(accountKey);
-      const { totalHits: addressCount } = await this.store.increment(addressKey);
-      if (accountCount > MAX_FAILURES_PER_ACCOUNT || addressCount > MAX_FAILURES_PER_ADDRESS) {
-        throw new ApiError('RATE_LIMITED', `too many failed ${action} attempts in ${FAILURE_WINDOW_MINUTES} minutes`);
+      if (totalHits > limit) {
+        throw new ApiError('RATE_LIMITED', `${limit} attempts failed in ${FAILURE_WINDOW_MINUTES} minutes`, { limit });
       }
       const result = await verify();
       isWrongGuess = result === undefined;
       return result;
     } finally {
-      if (!isWrongGuess) await Promise.all([this.store.decrement(accountKey), this.store.decrement(addressKey)]);
+      if (!isWrongGuess) await this.store.decrement(key);
     }
-  }
-
-  close(): void {
-    this.store.shutdown();
   }
 }

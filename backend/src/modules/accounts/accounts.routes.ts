@@ -4,8 +4,7 @@ import {
   changePassword,
   confirmPassword,
   getAccount,
-  lockAccount,
-  replaceRecoveryCode,
+  replaceOwnRecoveryCode,
   updateProfile,
 } from './accounts.service.js';
 import {
@@ -64,10 +63,7 @@ export const accountRoutes = [
     result: recoveryCodeSchema,
     async handle({ context, caller, body, request }) {
       await confirmPassword(context, caller, { field: 'password', password: body.password, ipAddress: request.ip });
-      return context.database.transaction(async (transaction) => {
-        await lockAccount(transaction, caller);
-        return { recoveryCode: await replaceRecoveryCode(transaction, caller.userId) };
-      });
+      return { recoveryCode: await replaceOwnRecoveryCode(context.database, caller) };
     },
   }),
   defineRoute({

@@ -104,3 +104,10 @@ export async function replaceRecoveryCode(database: Queryable, userId: string): 
     .where(eq(users.id, userId));
   return recoveryCode;
 }
+
+export function replaceOwnRecoveryCode(database: Queryable, caller: Caller): Promise<string> {
+  return database.transaction(async (transaction) => {
+    await lockAccount(transaction, caller);
+    return replaceRecoveryCode(transaction, caller.userId);
+  });
+}

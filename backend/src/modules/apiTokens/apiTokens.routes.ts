@@ -38,8 +38,7 @@ export const apiTokenRoutes = [
     body: apiTokenSchema.pick({ name: true }),
     status: 201,
     result: createdApiTokenSchema,
-    handle: ({ context, caller, params, body }) =>
-      writeOrganization(context.database, caller, params.orgId, (write) => createApiToken(write, body.name)),
+    handle: ({ context, caller, params, body }) => createApiToken(context.database, caller, params.orgId, body.name),
   }),
   defineRoute({
     method: 'delete',

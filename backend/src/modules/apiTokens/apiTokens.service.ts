@@ -4,9 +4,16 @@ import { and, desc, eq } from 'drizzle-orm';
 
 import type { Queryable } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
+import { lockAccount } from '../accounts/accounts.service.js';
 import { tokens } from '../auth/auth.tables.js';
-import { generateSecret, hashSecret } from '../auth/tokens.service.js';
-import { type Actor, type OrganizationWrite, requireManager } from '../organizations/access.service.js';
+import { type Caller, generateSecret, hashSecret } from '../auth/tokens.service.js';
+import {
+  type Actor,
+  lockOrganization,
+  type OrganizationWrite,
+  requireManager,
+  requireMember,
+} from '../organizations/access.service.js';
 import type { ApiToken, CreatedApiToken } from './apiTokens.validation.js';
 
 function toApiToken({ id, name, userId, createdAt, lastUsedAt }: typeof tokens.$inferSelect): ApiToken {
@@ -24,16 +31,26 @@ export async function listApiTokens(database: Queryable, actor: Actor): Promise<
   return rows.map(toApiToken);
 }
 
-export async function createApiToken(write: OrganizationWrite, name: string): Promise<CreatedApiToken> {
-  requireManager(write);
-  const { transaction, orgId, userId } = write;
-  const token = generateSecret();
-  const [row] = await transaction
-    .insert(tokens)
-    .values({ tokenHash: hashSecret(token), userId, orgId, name })
-    .returning();
-  assert(row);
-  return { ...toApiToken(row), token };
+export function createApiToken(
+  database: Queryable,
+  caller: Caller,
+  orgId: string,
+  name: string,
+): Promise<CreatedApiToken> {
+  return database.transaction(async (transaction) => {
+    // Without the account lock, a token created during a password change escapes its revocation.
+    await lockAccount(transaction, caller);
+    await lockOrganization(transaction, orgId);
+    requireManager(await requireMember(transaction, caller, orgId));
+
+    const token = generateSecret();
+    const [row] = await transaction
+      .insert(tokens)
+      .values({ tokenHash: hashSecret(token), userId: caller.userId, orgId, name })
+      .returning();
+    assert(row);
+    return { ...toApiToken(row), token };
+  });
 }
 
 export async function revokeApiToken(write: OrganizationWrite, tokenId: string): Promise<void> {

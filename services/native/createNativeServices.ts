@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { openURL } from 'expo-linking';
+
+import { systemClock } from '../systemClock';
+import type { Services } from '../types';
+import { appState } from './appState';
+import { credentials } from './credentials';
+import { dialogs } from './dialogs';
+import { createLinkService } from './links';
+import { createNetworkService } from './network';
+import { photoFiles } from './photoFiles';
+import { push } from './push';
+import { createSignInService } from './signIn';
+
+/** The backend's AUTH_REDIRECT_URIS must list this URI. */
+const SIGN_IN_REDIRECT_URI = 'spokeday://auth';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    // Expo's fetch rejects the `{ uri }` part of a photo upload.
+    httpAdapter: 'xhr',
+    appState,
+    clock: systemClock,
+    createId: randomUUID,
+    credentials,
+    dialogs,
+    links: createLinkService(openURL),
+    network: createNetworkService(apiUrl, appState),
+    photoFiles,
+    push,
+    signIn: createSignInService(apiUrl, SIGN_IN_REDIRECT_URI),
+    storage: AsyncStorage,
+  };
+}

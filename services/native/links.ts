@@ -1,0 +1,39 @@
+import { Platform } from 'react-native';
+
+import type { Destination, LinkService } from '../types';
+
+/** Matches the first number, so that the digits of an extension or of a second number are not appended to it. */
+const PHONE_NUMBER_PATTERN = /\+?[\s(]*\d[^a-z,;#]*/i;
+
+function buildDialerUrl(phone: string): string | null {
+  const number = PHONE_NUMBER_PATTERN.exec(phone)?.[0];
+  if (!number) return null;
+  // In "+44 (0)20 7946 0958", the trunk prefix is not dialled.
+  const dialledNumber = number.startsWith('+') ? number.replace('(0)', '') : number;
+  return `tel:${dialledNumber.replace(/[^\d+]/g, '')}`;
+}
+
+/** Prefers the pin, which a manager may have placed because the address is ambiguous. */
+function buildDirectionsUrl({ address, lat, lng }: Destination): string {
+  const destination = encodeURIComponent(lat === null || lng === null ? address : `${lat},${lng}`);
+  return Platform.OS === 'ios'
+    ? `https://maps.apple.com/?daddr=${destination}`
+    : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
+}
+
+/** `openUrl` rejects when no app handles the URL, and on iOS when the user cancels the call prompt. */
+export function createLinkService(openUrl: (url: string) => Promise<unknown>): LinkService {
+  const tryOpenUrl = (url: string) =>
+    openUrl(url).then(
+      () => true,
+      () => false,
+    );
+
+  return {
+    async openDialer(phone) {
+      const url = buildDialerUrl(phone);
+      return url !== null && tryOpenUrl(url);
+    },
+    openDirections: (destination) => tryOpenUrl(buildDirectionsUrl(destination)),
+  };
+}

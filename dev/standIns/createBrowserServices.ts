@@ -1,0 +1,34 @@
+import './page.css';
+import './reactNativeShims';
+
+import { randomUUID } from 'expo-crypto';
+
+import { appState } from '../../services/native/appState';
+import { createLinkService } from '../../services/native/links';
+import { createSignInService } from '../../services/native/signIn';
+import { systemClock } from '../../services/systemClock';
+import type { Services } from '../../services/types';
+import { credentials } from './credentials';
+import { dialogs } from './dialogs';
+import { network } from './network';
+import { openUrl } from './openUrl';
+import { photoFiles } from './photoFiles';
+import { storage } from './storage';
+
+/** Keeps each native adapter that works in a browser: AppState follows page visibility, and sign-in opens a popup. */
+export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
+  return {
+    apiUrl,
+    httpAdapter: 'xhr',
+    appState,
+    clock: systemClock,
+    createId: randomUUID,
+    credentials,
+    dialogs,
+    links: createLinkService(openUrl),
+    network,
+    photoFiles,
+    signIn: createSignInService(apiUrl, location.origin),
+    storage,
+  };
+}

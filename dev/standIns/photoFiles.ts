@@ -1,0 +1,22 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
+import type { PhotoFiles } from '../../services/coreServices';
+
+const store = createStore('spokeday-photos', 'files');
+
+const readFile = (fileName: string) => get<Blob>(fileName, store);
+
+/** Keeps the bytes in IndexedDB, since a `blob:` URI does not survive a reload. */
+export const photoFiles: PhotoFiles = {
+  async saveFile(sourceUri, fileName) {
+    const response = await fetch(sourceUri);
+    await set(fileName, await response.blob(), store);
+  },
+  // As on a phone, a missing file has a URI that fails to load.
+  getUri: async (fileName) => URL.createObjectURL((await readFile(fileName)) ?? new Blob()),
+  getUploadPart: async (fileName) => (await readFile(fileName)) ?? null,
+  listFileNames: () => keys<string>(store),
+  removeFile: (fileName) => del(fileName, store),
+  // expo-image has no cache of its own in a browser.
+  clearImageCache: async () => {},
+};

@@ -2,7 +2,9 @@ import type { Route } from './core/route.js';
 import { accountRoutes } from './modules/accounts/accounts.routes.js';
 import { apiTokenRoutes } from './modules/apiTokens/apiTokens.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
+import { customerImportRoutes } from './modules/customerImport/customerImport.routes.js';
 import { customerRoutes } from './modules/customers/customers.routes.js';
+import { exportRoutes } from './modules/exports/exports.routes.js';
 import { geocodingRoutes } from './modules/geocoding/geocoding.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { historyRoutes } from './modules/history/history.routes.js';
@@ -16,10 +18,12 @@ import { syncRoutes } from './modules/sync/sync.routes.js';
 export const routes: Route[] = [
   // Service
   ...healthRoutes,
-  // Files
+  // Files. These precede the customer and job routes, whose id parameters also match `export`.
   ...mediaRoutes,
   // Addresses
   ...geocodingRoutes,
+  ...customerImportRoutes,
+  ...exportRoutes,
   // Accounts and access
   ...authRoutes,
   ...accountRoutes,

@@ -26,6 +26,11 @@ const STATUS_BY_CODE = {
   CURSOR_EXPIRED: 410,
   PAYLOAD_TOO_LARGE: 413,
   INVALID_IMAGE: 415,
+  IMPORT_FILE_IS_WORKBOOK: 415,
+  IMPORT_FILE_NOT_TEXT: 415,
+  IMPORT_FILE_EMPTY: 422,
+  IMPORT_INVALID_QUOTE: 422,
+  IMPORT_NAME_COLUMN_MISSING: 422,
   LIMIT_EXCEEDED: 422,
   INVALID_TRANSITION: 422,
   RATE_LIMITED: 429,
@@ -44,6 +49,7 @@ export const errorBodySchema = z
     field: z.string().optional().describe('Path of the invalid field.'),
     limit: z.number().optional().describe('The limit that the request exceeds.'),
     count: z.number().optional().describe('Number of rows that prevent the request.'),
+    rowNumber: z.number().optional().describe('The row of an imported file that cannot be parsed.'),
   })
   .meta({ id: 'ErrorBody' });
 

@@ -61,6 +61,7 @@ export const LIMITS = {
   MAX_TEMPLATES: 200,
   MAX_IMPORT_BYTES: 20 * MEGABYTE,
   MAX_IMPORT_ROWS: 25_000,
+  MAX_IMPORT_COLUMNS: 500,
 } as const;
 export type LimitName = keyof typeof LIMITS;
 

@@ -5,10 +5,10 @@ import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../core/context.js';
 import type { Queryable } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
-import { LIMITS } from '../../core/rules.js';
 import type { Caller } from '../auth/tokens.service.js';
 import { jobs, media } from '../jobs/jobs.tables.js';
 import { requireMember, writeOrganization } from '../organizations/access.service.js';
+import { requireCapacity } from '../sync/operationRules.js';
 import type { MediaFields, PhotoSize, StoredMedia } from './media.validation.js';
 import { getStorageKey, readPhotoFile, writePhotoFiles } from './mediaFiles.js';
 import type { ProcessedPhoto } from './photoProcessing.js';
@@ -33,13 +33,6 @@ async function findMedia(database: Queryable, jobId: string, mediaId: string): P
   return storedMedia;
 }
 
-async function requirePhotoCapacity(transaction: Queryable, jobId: string): Promise<void> {
-  const limit = LIMITS.MAX_PHOTOS_PER_JOB;
-  if ((await transaction.$count(media, eq(media.jobId, jobId))) >= limit) {
-    throw new ApiError('LIMIT_EXCEEDED', `photo count exceeds MAX_PHOTOS_PER_JOB ${limit}`, { field: 'media', limit });
-  }
-}
-
 /**
  * The files are written under the organization lock, after the row is inserted. A concurrent job.delete therefore
  * either commits first, and nothing is written, or commits later and deletes the files.
@@ -50,7 +43,7 @@ export function storePhoto(context: AppContext, caller: Caller, upload: PhotoUpl
     await requireJobMember(transaction, caller, jobId);
     const existingMedia = await findMedia(transaction, jobId, id);
     if (existingMedia) return existingMedia;
-    await requirePhotoCapacity(transaction, jobId);
+    requireCapacity('MAX_PHOTOS_PER_JOB', await transaction.$count(media, eq(media.jobId, jobId)), 'media');
 
     const now = Date.now();
     const storageKey = getStorageKey(orgId, jobId, id);

@@ -288,6 +288,7 @@ nav {
     Menlo,
     monospace;
   text-align: start;
+  text-wrap: wrap;
   word-break: break-all;
   -webkit-user-select: all;
   user-select: all;

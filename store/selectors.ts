@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { getEntityId, isQueued } from '../domain/outbox/entries';
 import { replayOutbox } from '../domain/outbox/replay';
+import { compareText } from '../domain/text';
 import type { RootState } from './createStore';
 
 export const selectUserId = (state: RootState) => state.account.userId;
@@ -53,3 +54,12 @@ const selectPendingIds = createSelector([selectActiveEntries], (entries) => {
 
 /** True while the job, customer, template or note with `id` has a change that the server has not confirmed. */
 export const selectIsPending = (state: RootState, id: string) => selectPendingIds(state).has(id);
+
+/** The error code of the active organization's last pull: null after a success, undefined before the first result. */
+export const selectSyncError = ({ account, connection }: RootState) =>
+  account.activeOrgId === null ? null : connection.syncErrors[account.activeOrgId];
+
+export const selectOrganizations = createSelector(
+  [(state: RootState) => state.account.organizations],
+  (organizations) => Object.values(organizations).sort((first, second) => compareText(first.name, second.name)),
+);

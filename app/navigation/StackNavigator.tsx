@@ -1,0 +1,29 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useAppSelector } from '../../hooks/useStore';
+import { selectActiveOrgId } from '../../store/selectors';
+import { AcceptInviteScreen } from '../auth/AcceptInviteScreen';
+import { CreateOrganizationScreen } from '../auth/CreateOrganizationScreen';
+import { OrganizationPickerScreen } from '../auth/OrganizationPickerScreen';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+/** Opens on its first available route. No route is a native modal, which would cover sheets and toasts. */
+export function StackNavigator() {
+  const hasActiveOrganization = useAppSelector(selectActiveOrgId) !== null;
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hasActiveOrganization && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Group>
+      )}
+      {/* These routes work with or without an active organization. */}
+      <Stack.Screen name="OrganizationPicker" component={OrganizationPickerScreen} />
+      <Stack.Screen name="CreateOrganization" component={CreateOrganizationScreen} />
+      <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+    </Stack.Navigator>
+  );
+}

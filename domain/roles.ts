@@ -1,0 +1,3 @@
+import type { Role } from './types';
+
+export const ROLE_LABELS: Record<Role, string> = { manager: 'Manager', mechanic: 'Mechanic' };

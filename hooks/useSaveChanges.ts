@@ -1,0 +1,29 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useCallback } from 'react';
+
+import { showToast } from '../components/ui/Toast';
+import { useSession } from '../contexts/SessionContext';
+import { getErrorMessage } from '../domain/errorMessages';
+import type { Change, OutboxEntry } from '../domain/outbox/entries';
+
+/**
+ * Returns the function through which screens write. It resolves to the stored outbox entries, or to null when nothing
+ * was saved. The user has then seen the error, and the caller keeps its form open.
+ */
+export function useSaveChanges(): (changes: readonly Change[]) => Promise<OutboxEntry[] | null> {
+  const { sync } = useSession();
+  return useCallback(
+    async (changes) => {
+      try {
+        const entries = await sync.saveChanges(changes);
+        // Not every device has a haptic engine.
+        impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+        return entries;
+      } catch {
+        showToast({ variant: 'error', message: getErrorMessage('STORAGE_FAILED') });
+        return null;
+      }
+    },
+    [sync],
+  );
+}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { eq } from 'drizzle-orm';
 import supertest from 'supertest';
 
 import type { Role } from '../../src/core/rules.js';
@@ -32,4 +33,9 @@ export async function createTestOrganization(server: TestServer) {
   const response = await manager.api.post('/orgs').send({ name: 'Lakeside Cycles' }).expect(201);
   const orgId: string = response.body.id;
   return { orgId, manager, mechanic: await createMember(server, orgId, 'mechanic') };
+}
+
+/** Ends the user's memberships without logging a change. */
+export async function deactivateMember(server: TestServer, userId: string) {
+  await server.context.database.update(memberships).set({ active: false }).where(eq(memberships.userId, userId));
 }

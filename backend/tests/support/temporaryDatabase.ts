@@ -20,5 +20,14 @@ async function runAdminQuery(query: string): Promise<void> {
 export async function createTemporaryDatabase() {
   const name = `spokeday_test_${randomBytes(8).toString('hex')}`;
   await runAdminQuery(`CREATE DATABASE ${name}`);
-  return { url: getDatabaseUrl(name), drop: () => runAdminQuery(`DROP DATABASE ${name} WITH (FORCE)`) };
+  return {
+    url: getDatabaseUrl(name),
+    drop: () => runAdminQuery(`DROP DATABASE ${name} WITH (FORCE)`),
+    acceptConnections: () => runAdminQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`),
+    /** Simulates an outage of this database alone: its open connections end too. */
+    async refuseConnections() {
+      await runAdminQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+      await runAdminQuery(`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '${name}'`);
+    },
+  };
 }

@@ -26,6 +26,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
 
   return {
     context,
+    temporaryDatabase: database,
     url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
     async stop() {
       httpServer.close().closeAllConnections();

@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['@reduxjs', 'immer', 'react-redux', '@gorhom'];
+const ES_MODULE_PACKAGES = ['@reduxjs', 'immer', 'react-redux', '@gorhom', 'react-error-boundary'];
 
 const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/backend/', '<rootDir>/benchmarks/'],
@@ -19,6 +19,7 @@ const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx', '<rootDir>/services/native/**/*.test.ts'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setupNativeMocks.ts'],
   // The React Native build of axios resolves with `data: undefined` under Jest.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

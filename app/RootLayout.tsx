@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { ThemeProvider, THEMES } from '../components/ui/theme';
 import { ToastHost } from '../components/ui/Toast';
@@ -18,6 +18,11 @@ interface RootLayoutProps {
 export function RootLayout({ themePreference, children }: RootLayoutProps) {
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const theme = THEMES[themePreference === 'system' ? systemScheme : themePreference];
+
+  // System alerts and date pickers follow the override too.
+  useEffect(() => {
+    Appearance.setColorScheme(themePreference === 'system' ? 'unspecified' : themePreference);
+  }, [themePreference]);
 
   // The window's own background shows during screen transitions and behind the keyboard.
   useEffect(() => {

@@ -7,7 +7,7 @@ import { countUnsentEntries } from '../domain/syncState';
 import { formatCount } from '../domain/text';
 import type { DialogRequest } from '../services/types';
 
-function buildSignOutDialog(unsentCount: number): DialogRequest<'sync' | 'signOut'> {
+function buildSignOutDialog(unsentCount: number, hasTriedSync: boolean): DialogRequest<'sync' | 'signOut'> {
   if (unsentCount === 0) {
     return {
       title: 'Sign out?',
@@ -16,7 +16,7 @@ function buildSignOutDialog(unsentCount: number): DialogRequest<'sync' | 'signOu
     };
   }
   return {
-    title: `${formatCount(unsentCount, 'change')} not sent yet`,
+    title: `${formatCount(unsentCount, 'change')} ${hasTriedSync ? 'still not sent' : 'not sent yet'}`,
     message: 'Signing out deletes unsent work from this phone. Sync first to keep it.',
     buttons: [
       { label: 'Discard and sign out', value: 'signOut', isDestructive: true },
@@ -32,18 +32,19 @@ export function useSignOut() {
   const { store, sync } = useSession();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
-  async function confirmSignOut(): Promise<boolean> {
-    const choice = await dialogs.showDialog(buildSignOutDialog(countUnsentEntries(store.getState().outbox.entries)));
+  async function confirmSignOut({ hasTriedSync }: { hasTriedSync: boolean }): Promise<boolean> {
+    const unsentCount = countUnsentEntries(store.getState().outbox.entries);
+    const choice = await dialogs.showDialog(buildSignOutDialog(unsentCount, hasTriedSync));
     if (choice !== 'sync') return choice === 'signOut';
     await sync.syncNow();
-    return confirmSignOut();
+    return confirmSignOut({ hasTriedSync: true });
   }
 
   async function signOut(): Promise<void> {
     if (isSigningOut) return;
     setIsSigningOut(true);
     try {
-      if (await confirmSignOut()) await sessionManager.signOut();
+      if (await confirmSignOut({ hasTriedSync: false })) await sessionManager.signOut();
     } catch {
       showToast({ variant: 'error', message: 'Signing out did not finish. Try again.' });
     }

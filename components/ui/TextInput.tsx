@@ -34,7 +34,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     includeFontPadding: false,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 }));

@@ -20,10 +20,10 @@ export const routes: Route[] = [
   ...healthRoutes,
   // Files. These precede the customer and job routes, whose id parameters also match `export`.
   ...mediaRoutes,
-  // Addresses
-  ...geocodingRoutes,
   ...customerImportRoutes,
   ...exportRoutes,
+  // Addresses
+  ...geocodingRoutes,
   // Accounts and access
   ...authRoutes,
   ...accountRoutes,

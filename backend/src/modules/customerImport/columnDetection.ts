@@ -11,7 +11,7 @@ const TERMS_BY_KIND = {
   /** Holds the name only in a file that has no other name column. */
   customer: '(customer|client|contact|kunde|klant|cliente)$',
   company: '(company|business|organi[sz]ation)(name)?|firma',
-  phone: '((tele|cell|mobile)?phone|mobile|cell|tel|telefono?|telefoon|handy)(number|nummer|no|nr)?',
+  phone: '((tele|cell|mobile)?phone|mobile|cell|tel|telefono?|telefoon|handy)(number|nummer|no|nr)?|contact(number|no)',
   email: 'e?mail(add?resse?)?|courriel|correo',
   fullAddress: 'formatted|(full|formatted)address',
   street2: '(street|address|addr)(line)?2|extendedaddress|apartment|suite',
@@ -70,9 +70,9 @@ export function detectMapping(columns: Column[]): ColumnMapping {
 
   const hasSplitName = findOneOfEach('firstName', 'lastName').length === 2;
   const personName = findFirstGroup(
-    ['fullName'],
-    hasSplitName ? ['name'] : [],
-    ['firstName', 'middleName', 'name', 'lastName'],
+    hasSplitName
+      ? ['fullName', 'firstName', 'middleName', 'lastName']
+      : ['fullName', 'firstName', 'middleName', 'name', 'lastName'],
     ['customer'],
   );
   return {

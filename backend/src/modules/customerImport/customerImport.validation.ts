@@ -20,7 +20,8 @@ const columnMappingSchema = z
   .meta({
     id: 'ColumnMapping',
     description:
-      'Column indexes for each field. `name` and `address` join their columns in order; the others take the first value.',
+      'Column indexes for each field. `name` and `address` join their columns in order; the others take the first value. ' +
+      'In `name`, a full-name column replaces the other columns, and a company column is the last resort.',
   });
 
 const jsonTextSchema = z.string().transform((text, context): unknown => {

@@ -18,8 +18,9 @@ const LIST_SEPARATOR = /:::|[;\n]|,(?! ?(?:ext\.?|x)? ?\d{1,5}$)/i;
 const PLACEHOLDER = /^(?:[-–—?]+|n\/a|none|null|#(?:n\/a|ref!|value!|name\?|div\/0!|error!))$/i;
 const SUMMARY_LABEL = /^(?:grand |sub)?totals?:?$/i;
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?E\+\d+$/i;
-/** A decoder writes this character for bytes that are invalid in the file's encoding. */
-const REPLACEMENT_CHARACTER = '\uFFFD';
+const LETTER_OR_DIGIT = /[\p{L}\d]/u;
+/** A control character, or the one that a decoder writes for bytes that are invalid in the file's encoding. */
+const INVALID_CHARACTER = /[\p{Cc}\uFFFD]/u;
 
 /** Composes accents, and reduces each run of white space to one line break or one space. */
 function cleanText(text: string): string {
@@ -29,10 +30,12 @@ function cleanText(text: string): string {
     .trim();
 }
 
-/** The company is the name only of a row that names no person. */
+/** Returns the full name, or else the joined parts of the name, or else the company. */
 function joinName(cells: Cell[]): string {
+  const fullNameCells = cells.filter((cell) => cell.kind === 'fullName');
   const personCells = cells.filter((cell) => cell.kind !== 'company');
-  return (personCells.length > 0 ? personCells : cells).flatMap((cell) => cell.text.split('\n')).join(' ');
+  const nameCells = [fullNameCells, personCells].find((group) => group.length > 0) ?? cells;
+  return nameCells.flatMap((cell) => cell.text.split('\n')).join(' ');
 }
 
 /** Returns one line in the form "3 Mill Road, Ashby 01431". */
@@ -58,8 +61,8 @@ function readValues(row: SheetRow, sheet: Sheet, mapping: ColumnMapping, field: 
     })
     .filter((cell) => cell.text !== '');
   if (sheet.isOwnExport && cells.length === 1) return cells.map((cell) => cell.text);
-  // "Null" and "None" are also surnames.
-  if (field === 'name') return [joinName(cells)];
+  // PLACEHOLDER does not apply to names, because Null and None are surnames.
+  if (field === 'name') return [joinName(cells.filter((cell) => LETTER_OR_DIGIT.test(cell.text)))];
 
   const filledCells = cells.filter((cell) => !PLACEHOLDER.test(cell.text));
   if (field === 'address') return [joinAddress(filledCells)];
@@ -88,7 +91,7 @@ export function parseCustomerRow(row: SheetRow, sheet: Sheet, mapping: ColumnMap
   for (const field of Object.keys(texts) as Field[]) {
     const [text = '', ...extraValues] = readValues(row, sheet, mapping, field);
     texts[field] = text;
-    if (text.includes(REPLACEMENT_CHARACTER) && !sheet.isOwnExport) return reportProblem(field, 'INVALID_CHARACTER');
+    if (INVALID_CHARACTER.test(text) && !sheet.isOwnExport) return reportProblem(field, 'INVALID_CHARACTER');
     if (extraValues.length > 0) omittedValues.push({ rowNumber, field, value: extraValues.join(', ') });
   }
 

@@ -9,6 +9,7 @@ import sharp from 'sharp';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createTestOrganization, createUser } from '../../../tests/support/actors.js';
+import { createSyncClient } from '../../../tests/support/operations.js';
 import { insertJob } from '../../../tests/support/rows.js';
 import { startTestServer } from '../../../tests/support/testServer.js';
 import { LIMITS } from '../../core/rules.js';
@@ -124,6 +125,15 @@ describe('upload', () => {
 
     expect(body.code).toBe('DUPLICATE_ID');
     expect(existsSync(second.jobDirectory)).toBe(false);
+  });
+
+  test('deleting a job deletes its files', async () => {
+    const { manager, orgId, jobId, jobDirectory } = await createJobFixture();
+    await uploadPhoto(manager, jobId).expect(201);
+
+    await createSyncClient(manager, orgId).applyOperation('job.delete', { jobId });
+
+    expect(existsSync(jobDirectory)).toBe(false);
   });
 
   test('a job deleted during an upload leaves no file', async () => {

@@ -1,6 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
-import { persistReducer, persistStore } from 'redux-persist';
+import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
 import type { ScopedStorage } from './persistence/ScopedStorage';
 import { serverApi } from './serverApi';
@@ -50,7 +50,9 @@ export async function createStore(userId: string, storage: ScopedStorage, http: 
         serverApi.middleware,
       ),
   });
-  await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  const persistor = await new Promise<Persistor>((resolve) => {
+    const startedPersistor: Persistor = persistStore(store, null, () => resolve(startedPersistor));
+  });
   store.dispatch(accountSlice.actions.setUserId(userId));
-  return store;
+  return { ...store, persistor };
 }

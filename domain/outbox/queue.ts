@@ -16,7 +16,11 @@ export function getRemainingHoldMs(entry: OutboxEntry, now: number): number {
   return age >= 0 && age < UNDO_WINDOW_MS ? UNDO_WINDOW_MS - age : 0;
 }
 
-const getRemainingBackoffMs = (entry: OutboxEntry, now: number) => Math.max(0, (entry.nextAttemptAt ?? now) - now);
+function getRemainingBackoffMs({ attempts, nextAttemptAt }: OutboxEntry, now: number): number {
+  const remainingMs = Math.max(0, (nextAttemptAt ?? now) - now);
+  // More than the whole retry delay remains only when the device clock was set back.
+  return remainingMs <= (RETRY_DELAYS_MS[attempts - 1] ?? 0) ? remainingMs : 0;
+}
 
 /** Returns the time until the next hold or backoff ends, or Infinity. */
 export function getNextWakeDelayMs(entries: readonly OutboxEntry[], now: number): number {
@@ -74,6 +78,10 @@ export function recordFailedAttempt(entry: OutboxEntry, lastError: string, now: 
     ? { ...failedEntry, state: 'exhausted', nextAttemptAt: null }
     : { ...failedEntry, nextAttemptAt: now + retryDelay };
 }
+
+/** True after a transient failure, until the entry is sent or reset. */
+export const isAwaitingRetry = ({ state, nextAttemptAt }: OutboxEntry) =>
+  state === 'exhausted' || (state === 'pending' && nextAttemptAt !== null);
 
 /** `attempts` is kept, so an exhausted entry that fails again is flagged at once instead of stopping the queue. */
 export const resetToPending = (entry: OutboxEntry): OutboxEntry => ({

@@ -25,7 +25,17 @@ export function pickFields(values: FieldValues, fields: EditableField[]): FieldV
   return Object.fromEntries(fields.flatMap(getFieldNames).map((name) => [name, values[name]]));
 }
 
-function diffFields(base: FieldValues, values: FieldValues) {
+/** Trims text as the server does. Otherwise the base value of the next offline edit would differ from the stored one. */
+function normalizeValues(values: FieldValues): FieldValues {
+  return Object.fromEntries(
+    Object.entries(values)
+      .filter(([, value]) => value !== undefined)
+      .map(([name, value]) => [name, typeof value === 'string' ? value.trim() : value]),
+  );
+}
+
+function diffFields(base: FieldValues, input: FieldValues) {
+  const values = normalizeValues(input);
   const hasNewAddress = values.address !== undefined && values.address !== base.address;
   const edited = { ...base, ...(hasNewAddress && { lat: null, lng: null }), ...values };
   const fields = listEditableFields(values).filter((field) => !isFieldEqual(field, base, edited));
@@ -35,7 +45,7 @@ function diffFields(base: FieldValues, values: FieldValues) {
 
 /**
  * Returns the change for the `values` that differ from `base`, or an empty list. `base` is the job as it was displayed
- * when the editor opened. Text must be trimmed, as the server stores it. A new address without a pin clears the pin.
+ * when the editor opened. A new address without a pin clears the pin.
  */
 export function buildJobUpdate(base: Job, values: JobFields): ChangeOf<'job.update'>[] {
   const difference = diffFields(base, values);

@@ -53,9 +53,9 @@ export class CacheStorage {
     this.manifestKey = `${this.keyPrefix}manifest`;
   }
 
-  /** Resolves to undefined when no cache is stored, and rejects when it is unreadable. */
+  /** Resolves to undefined when there is no valid manifest, and rejects when a chunk is unreadable. */
   async read(): Promise<Workspace | undefined> {
-    const [manifest] = await this.storage.readRecords<Manifest>(this.manifestKey);
+    const [manifest] = await this.storage.readRecords<Manifest>([this.manifestKey], ({ shards }) => Boolean(shards));
     const chunkKeys = manifest ? listChunkIds(manifest).map(this.getChunkKey) : [];
     await this.removeUnreferencedKeys(new Set([this.manifestKey, ...chunkKeys]));
     if (!manifest) return undefined;
@@ -100,8 +100,14 @@ export class CacheStorage {
         templates: serializeShard(workspace.templates),
       },
     };
-    await this.storage.writeValues(newChunks);
-    await this.storage.writeValues([[this.manifestKey, JSON.stringify(manifest)]]);
+    try {
+      await this.storage.writeValues(newChunks);
+      await this.storage.writeValues([[this.manifestKey, JSON.stringify(manifest)]]);
+    } catch (error) {
+      // On a full disk, the chunks of repeated failures would take the space that the outbox needs.
+      await this.storage.removeValues(newChunks.map(([key]) => key));
+      throw error;
+    }
 
     const currentIds = new Set(listChunkIds(manifest));
     const replacedIds = Array.from(this.storedShards.values())

@@ -5,6 +5,19 @@ import type { KeyValueStorage } from '../../services/coreServices';
 /** The first segment of every key. A change to a stored shape needs a new version and a migration. */
 const FORMAT_VERSION = 'v1';
 
+/** At most 1.8 MB in UTF-8. Android stores a value above 2 MB, and then fails every read that includes it. */
+const MAX_VALUE_LENGTH = 600_000;
+
+/** Returns undefined when `text` is not the JSON of a valid record. */
+function parseRecord<Value>(text: string | null, isValid: (value: Partial<Value>) => boolean): Value | undefined {
+  try {
+    const value = JSON.parse(text ?? '');
+    return isValid(value) ? value : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 /** One user's part of the device storage. Calls run in order, and none starts after `close`. */
 export class ScopedStorage {
   private readonly prefix: string;
@@ -31,14 +44,19 @@ export class ScopedStorage {
     return fullKeys.map((key) => valuesByKey.get(key) ?? null);
   }
 
-  /** Returns the parsed JSON value of every key that starts with `keyPrefix`. */
-  async readRecords<Value>(keyPrefix: string): Promise<Value[]> {
-    const values = await this.readValues(await this.listKeys(keyPrefix));
-    return values.filter((value) => value !== null).map((value) => JSON.parse(value));
+  /** Returns the parsed values of `keys`. A missing or corrupt value is omitted; a failed read rejects. */
+  async readRecords<Value>(keys: string[], isValid: (value: Partial<Value>) => boolean): Promise<Value[]> {
+    const values = await this.readValues(keys);
+    return values.map((text) => parseRecord(text, isValid)).filter((value) => value !== undefined);
   }
 
   async writeValues(pairs: [key: string, value: string][]): Promise<void> {
     if (pairs.length === 0) return;
+    for (const [key, { length }] of pairs) {
+      if (length > MAX_VALUE_LENGTH) {
+        throw new Error(`value length ${length} of key ${key} exceeds MAX_VALUE_LENGTH ${MAX_VALUE_LENGTH}`);
+      }
+    }
     await this.runExclusive(() => this.storage.multiSet(pairs.map(([key, value]) => [this.prefix + key, value])));
   }
 

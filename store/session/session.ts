@@ -36,5 +36,8 @@ export async function openSession(
 
 export async function closeSession(session: Session): Promise<void> {
   await session.sync.stop();
+  // redux-persist writes on a timer, so the latest draft can still be in memory only.
+  session.store.persistor.pause();
+  await session.store.persistor.flush();
   await session.storage.close();
 }

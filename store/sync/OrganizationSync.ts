@@ -1,7 +1,13 @@
 import { isAxiosError } from 'axios';
 
 import { isQueued } from '../../domain/outbox/entries';
-import { getNextWakeDelayMs, resetToPending, selectBatch, selectUpload } from '../../domain/outbox/queue';
+import {
+  getNextWakeDelayMs,
+  isAwaitingRetry,
+  resetToPending,
+  selectBatch,
+  selectUpload,
+} from '../../domain/outbox/queue';
 import { toRequestFailure } from '../../services/api/requestFailure';
 import { selectActiveOrgId } from '../selectors';
 import { setLastSyncTime } from '../slices/account';
@@ -24,11 +30,12 @@ export class OrganizationSync {
   readonly cache: OrganizationCache;
   private readonly cycles = new SerialTask(() => this.runCycle());
   private readonly uploads = new SerialTask(() => this.runUploads());
-  private readonly stopController = new AbortController();
-  private cycleController = new AbortController();
+  /** Aborts every request except the long poll. */
+  private requestController = new AbortController();
   private pollController = new AbortController();
   private polling: Promise<void> = Promise.resolve();
   private isUploading = false;
+  private isStopped = false;
   private cancelTimer: (() => void) | undefined;
 
   constructor(
@@ -44,17 +51,18 @@ export class OrganizationSync {
     return this.cycles.requestRun();
   }
 
-  /** Clears backoff, and abandons the request in flight, which can hang on a connection that no longer exists. */
+  /** Clears backoff, and abandons the requests in flight, which can hang on a connection that no longer exists. */
   async restartSync(): Promise<void> {
-    this.cycleController.abort();
+    if (this.isStopped) return;
+    this.requestController.abort();
+    this.requestController = new AbortController();
     await this.clearBackoff();
     await this.requestSync();
   }
 
   async clearBackoff(): Promise<void> {
     await this.context.outbox.updateEntriesInMemory(
-      ({ orgId, state, nextAttemptAt }) =>
-        orgId === this.orgId && (state === 'exhausted' || (state === 'pending' && nextAttemptAt !== null)),
+      (entry) => entry.orgId === this.orgId && isAwaitingRetry(entry),
       resetToPending,
     );
   }
@@ -64,13 +72,11 @@ export class OrganizationSync {
   }
 
   async stop(): Promise<void> {
-    for (const controller of [this.stopController, this.cycleController, this.pollController]) controller.abort();
+    this.isStopped = true;
+    this.requestController.abort();
+    this.stopPolling();
     this.cancelTimer?.();
     await Promise.all([this.cycles.waitUntilIdle(), this.uploads.waitUntilIdle(), this.polling]);
-  }
-
-  private get isStopped(): boolean {
-    return this.stopController.signal.aborted;
   }
 
   private get hasFailed(): boolean {
@@ -86,8 +92,7 @@ export class OrganizationSync {
     const { context, orgId } = this;
     await this.polling;
     if (this.isStopped) return;
-    this.cycleController = new AbortController();
-    const { signal } = this.cycleController;
+    const { signal } = this.requestController;
 
     context.store.dispatch(setSyncing({ orgId, isSyncing: true }));
     await this.cache.load();
@@ -119,15 +124,16 @@ export class OrganizationSync {
       context.store.dispatch(setSyncError({ orgId, code: null }));
       context.store.dispatch(setLastSyncTime({ orgId, time: context.services.clock.getTime() }));
     } catch (error) {
-      if (this.reportError(error) === 'NOT_A_MEMBER')
+      if (this.reportError(error) === 'NOT_A_MEMBER') {
         await removeMembership(context, this.cache).catch(this.reportError);
+      }
     }
   }
 
   private async runUploads(): Promise<void> {
     this.isUploading = true;
     try {
-      while (!this.isStopped && (await uploadNextPhoto(this.context, this.orgId, this.stopController.signal))) {
+      while (!this.isStopped && (await uploadNextPhoto(this.context, this.orgId, this.requestController.signal))) {
         void this.requestSync();
       }
     } catch (error) {

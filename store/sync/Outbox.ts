@@ -13,6 +13,7 @@ const ENTRY_KEY_PREFIX = 'outbox/';
 const NOTICE_KEY_PREFIX = 'notice/';
 
 const getEntryKey = (entry: OutboxEntry) => ENTRY_KEY_PREFIX + entry.sequence;
+const parseSequence = (entryKey: string) => Number(entryKey.slice(ENTRY_KEY_PREFIX.length));
 
 type EntryPredicate = (entry: OutboxEntry) => boolean;
 type EntryUpdate = (entry: OutboxEntry) => OutboxEntry;
@@ -41,13 +42,19 @@ export class Outbox {
     return this.store.getState().outbox.notices;
   }
 
-  /** Must succeed before any other call, so that a new entry cannot take the key of a stored one. */
+  /**
+   * Must succeed before any other call, so that a new entry cannot take the key of a stored one. A corrupt value is
+   * skipped, and keeps its key.
+   */
   async load(): Promise<void> {
-    const entries = await this.storage.readRecords<OutboxEntry>(ENTRY_KEY_PREFIX);
-    entries.sort((first, second) => first.sequence - second.sequence);
-    this.lastSequence = entries.at(-1)?.sequence ?? 0;
-    this.store.dispatch(setEntries(entries));
-    this.store.dispatch(setNotices(await this.storage.readRecords(NOTICE_KEY_PREFIX)));
+    const entryKeys = await this.storage.listKeys(ENTRY_KEY_PREFIX);
+    const entries = await this.storage.readRecords<OutboxEntry>(entryKeys, ({ payload }) => Boolean(payload));
+    const noticeKeys = await this.storage.listKeys(NOTICE_KEY_PREFIX);
+    const notices = await this.storage.readRecords<OverwriteNotice>(noticeKeys, ({ field }) => Boolean(field));
+
+    this.lastSequence = entryKeys.reduce((highest, key) => Math.max(highest, parseSequence(key)), 0);
+    this.store.dispatch(setEntries(entries.sort((first, second) => first.sequence - second.sequence)));
+    this.store.dispatch(setNotices(notices));
   }
 
   /** Waits for writes in progress, so that an entry that is being undone or discarded is not sent. */
@@ -57,9 +64,9 @@ export class Outbox {
 
   addEntries(workspace: Workspace, changes: readonly Change[]): Promise<OutboxEntry[]> {
     return this.mutex.runExclusive(async () => {
-      const newEntries = changes.map((change): OutboxEntry => ({
+      const newEntries = changes.map((change, index): OutboxEntry => ({
         ...change,
-        sequence: ++this.lastSequence,
+        sequence: this.lastSequence + index + 1,
         id: this.services.createId(),
         orgId: workspace.organization.id,
         subject: describeSubject(change, changes, workspace),
@@ -76,6 +83,7 @@ export class Outbox {
         await this.storage.removeValues(newEntries.map(getEntryKey));
         throw error;
       }
+      this.lastSequence += newEntries.length;
       this.store.dispatch(setEntries([...this.entries, ...newEntries]));
       return newEntries;
     });

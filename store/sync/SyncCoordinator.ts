@@ -1,5 +1,5 @@
 import { type Change, getEntryGroup, isQueued, type OutboxEntry } from '../../domain/outbox/entries';
-import { getRemainingHoldMs, resetToPending } from '../../domain/outbox/queue';
+import { getRemainingHoldMs, isAwaitingRetry, resetToPending } from '../../domain/outbox/queue';
 import type { Job } from '../../domain/types';
 import { fetchAccount } from '../../services/api/syncApi';
 import type { Unsubscribe } from '../../services/coreServices';
@@ -50,7 +50,7 @@ export class SyncCoordinator {
     return entries;
   }
 
-  /** Clears backoff and runs a cycle, whatever the connectivity flag says. Resolves to true when no organization failed. */
+  /** Clears backoff and runs a cycle, whatever the connectivity flag says. Resolves to false when a push or pull failed. */
   async syncNow(): Promise<boolean> {
     const orgIds = this.listOrgIdsToSync();
     await Promise.all(
@@ -59,8 +59,8 @@ export class SyncCoordinator {
         await this.getSync(orgId).requestSync();
       }),
     );
-    const { syncErrors } = this.context.store.getState().connection;
-    return orgIds.every((orgId) => !syncErrors[orgId]);
+    const { connection, outbox } = this.context.store.getState();
+    return orgIds.every((orgId) => !connection.syncErrors[orgId]) && !outbox.entries.some(isAwaitingRetry);
   }
 
   /** Queues a flagged entry again, with the entries that depend on it. */

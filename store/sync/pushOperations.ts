@@ -1,5 +1,5 @@
 import { resolveConflict, resolveSupersededStatus } from '../../domain/outbox/conflicts';
-import type { OperationEntry } from '../../domain/outbox/entries';
+import { getEntryGroup, type OperationEntry } from '../../domain/outbox/entries';
 import { selectBatch } from '../../domain/outbox/queue';
 import { toRequestFailure } from '../../services/api/requestFailure';
 import { postOperations } from '../../services/api/syncApi';
@@ -39,7 +39,10 @@ async function storeResults(context: SyncContext, batch: OperationEntry[], resul
   for (const entry of batch) {
     // A conflict ends the batch, so later entries have no result and stay pending.
     const result = resultsById.get(entry.id);
-    if (result && (await storeResult(context, entry, result))) acknowledgedEntries.push(entry);
+    if (!result) continue;
+    if (await storeResult(context, entry, result)) acknowledgedEntries.push(entry);
+    // The dependents of a rejected create are flagged with it. Their own results only say that its entity is missing.
+    if (result.outcome === 'rejected') for (const { id } of getEntryGroup(entry, batch)) resultsById.delete(id);
   }
   await context.outbox.acknowledgeEntries(acknowledgedEntries);
 }

@@ -7,22 +7,24 @@ import type { SyncContext } from './syncContext';
 /** 401 ends the session, and the outbox waits for the same user. 408 and 429 are transient. */
 const NON_REFUSAL_STATUSES = [401, 408, 429];
 
-/** True when repeating the request cannot succeed. */
-export function isRefusal({ status }: RequestFailure): boolean {
-  return status !== null && status >= 400 && status < 500 && !NON_REFUSAL_STATUSES.includes(status);
+/** True when repeating the request cannot succeed. A 4xx from a proxy or a captive portal says nothing about that. */
+export function isRefusal({ code, status }: RequestFailure): boolean {
+  if (status === null || code === 'UNEXPECTED_RESPONSE') return false;
+  return status >= 400 && status < 500 && !NON_REFUSAL_STATUSES.includes(status);
 }
 
 /** Flags `entry`, or counts an attempt. A missing connection, an abort and a suspended app change nothing. */
 export async function recordSendFailure(
-  { outbox, services }: SyncContext,
+  { outbox, services, store }: SyncContext,
   entry: OutboxEntry,
   failure: RequestFailure,
 ): Promise<void> {
   if (isRefusal(failure)) return outbox.rejectEntry(entry, failure.code);
 
   const isServerFailure = failure.status !== null && failure.status !== 401;
-  const isForegroundTimeout = failure.code === 'TIMEOUT' && services.appState.isForeground();
-  if (!isServerFailure && !isForegroundTimeout) return;
+  const isServerTimeout =
+    failure.code === 'TIMEOUT' && services.appState.isForeground() && store.getState().connection.isConnected;
+  if (!isServerFailure && !isServerTimeout) return;
   await outbox.updateEntries(matchEntries([entry]), (current) =>
     recordFailedAttempt(current, failure.code, services.clock.getTime()),
   );

@@ -8,6 +8,7 @@ import { checkBackendPackages, runBackendCommand, spawnBackend, stopProcess } fr
 
 /** The state that backend instances share. */
 export interface TemporaryDatabase {
+  name: string;
   url: string;
   mediaDirectory: string;
   drop(): Promise<void>;
@@ -30,6 +31,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await createDatabaseIfMissing(name);
   await runBackendCommand(url, 'migrate');
   return {
+    name,
     url,
     mediaDirectory,
     async drop() {

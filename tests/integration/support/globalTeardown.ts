@@ -1,0 +1,3 @@
+export default function stopSharedBackend(): Promise<void> {
+  return globalThis.stopSharedBackend();
+}

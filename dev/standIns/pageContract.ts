@@ -6,5 +6,8 @@ export const API_URL_KEY = 'spokeday.apiUrl';
 /** A localStorage key, whose value is `Credentials` as JSON. */
 export const CREDENTIALS_KEY = 'spokeday.credentials';
 
+/** A localStorage key. While it is set, the preview reports that it has no network. */
+export const AIRPLANE_MODE_KEY = 'spokeday.airplaneMode';
+
 /** A cancelable event on `window`, whose `detail` is a URL that a phone would hand to another app. */
 export const OPEN_URL_EVENT = 'spokeday:open-url';

@@ -1,7 +1,7 @@
 import type { Browser, BrowserContext, BrowserContextOptions, ConsoleMessage, Page } from '@playwright/test';
 
 import { type Login, signInUser } from '../../../dev/seed/apiUser';
-import { API_URL_KEY, CREDENTIALS_KEY, OPEN_URL_EVENT } from '../../../dev/standIns/pageContract';
+import { AIRPLANE_MODE_KEY, API_URL_KEY, CREDENTIALS_KEY, OPEN_URL_EVENT } from '../../../dev/standIns/pageContract';
 import type { PreviewUrls } from './previewServers';
 
 const PHONE_OPTIONS: BrowserContextOptions = {
@@ -57,38 +57,39 @@ export class Device {
     return device;
   }
 
-  /** Turns airplane mode on. The app's own files still load, as they do on a phone. */
+  /** Turns airplane mode on. Unlike `context.setOffline`, it lets the app's own files load, as they do on a phone. */
   async disconnectNetwork(): Promise<void> {
-    await this.context.route(`${this.urls.previewUrl}/**`, async (route) =>
-      route.fulfill({ response: await route.fetch() }),
-    );
-    await this.context.setOffline(true);
-    await this.abortOpenRequests();
+    await this.page.evaluate((key) => {
+      localStorage.setItem(key, 'true');
+      window.dispatchEvent(new Event('offline'));
+    }, AIRPLANE_MODE_KEY);
+    await this.blockBackend();
   }
 
   async reconnectNetwork(): Promise<void> {
-    await this.context.setOffline(false);
+    await this.unblockBackend();
+    await this.page.evaluate((key) => {
+      localStorage.removeItem(key);
+      window.dispatchEvent(new Event('online'));
+    }, AIRPLANE_MODE_KEY);
   }
 
   /** Makes the backend unreachable for this device, which keeps its network. */
   async blockBackend(): Promise<void> {
     await this.context.route(`${this.urls.apiUrl}/**`, (route) => route.abort('connectionrefused'));
-    await this.abortOpenRequests();
+    // A route affects only new requests, so an open long poll would still deliver a change.
+    await this.page.evaluate(() => document.fonts.ready.then(() => window.stop()));
   }
 
   async unblockBackend(): Promise<void> {
     await this.context.unroute(`${this.urls.apiUrl}/**`);
   }
 
-  /** Network emulation affects only new requests, so an open long poll would still deliver a change. */
-  private async abortOpenRequests(): Promise<void> {
-    await this.page.evaluate(() => document.fonts.ready.then(() => window.stop()));
-  }
-
   private recordErrors(): void {
     this.context.on('weberror', (webError) => this.errors.push(webError.error().stack || webError.error().message));
     this.context.on('console', (message) => {
-      if (message.type() === 'error' && !this.isFailedApiRequest(message)) this.errors.push(message.text());
+      if (message.type() === 'error' && !this.isFailedApiRequest(message))
+        this.errors.push(`${message.text()} (${message.location().url})`);
     });
   }
 

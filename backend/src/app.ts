@@ -1,3 +1,5 @@
+import { constants as zlibConstants } from 'node:zlib';
+
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
@@ -15,6 +17,14 @@ import { routes } from './routes.js';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
+const COMPRESSION_OPTIONS = {
+  // On a snapshot, the default levels take over twice the time for an eighth fewer bytes.
+  level: zlibConstants.Z_BEST_SPEED,
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+  // Most responses hold one job, and fit in one round trip uncompressed.
+  threshold: '8kb',
+};
+
 /** A browser client that may receive the sign-in redirect may also call the API. */
 function getAllowedOrigins(redirectUris: string[]): string[] {
   return redirectUris.filter((uri) => /^https?:/.test(uri)).map((uri) => new URL(uri).origin);
@@ -28,7 +38,7 @@ export function createApp(context: AppContext): Express {
   app.use(createRequestLogger(logger));
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
   app.use(cors({ origin: getAllowedOrigins(config.AUTH_REDIRECT_URIS), maxAge: PREFLIGHT_CACHE_SECONDS }));
-  app.use(compression());
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(express.json({ limit: LIMITS.MAX_SYNC_BYTES }));
   app.use('/auth', createAuthPageMiddleware(config.AUTH_REDIRECT_URIS));
 

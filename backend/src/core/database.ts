@@ -18,6 +18,8 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.me
 const MIGRATIONS_TABLE = 'drizzle.__drizzle_migrations';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const TCP_KEEP_ALIVE_DELAY_MS = 30_000;
+/** The planner overestimates batched index lookups, and then starts workers or a compiler that cost more than they save. */
+const SESSION_SETTINGS = 'SET jit = off; SET max_parallel_workers_per_gather = 0';
 
 export function getClientConfig(databaseUrl: string): pg.ClientConfig {
   return {
@@ -30,7 +32,7 @@ export function getClientConfig(databaseUrl: string): pg.ClientConfig {
 }
 
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
-  const pool = new pg.Pool(getClientConfig(databaseUrl));
+  const pool = new pg.Pool({ ...getClientConfig(databaseUrl), onConnect: (client) => client.query(SESSION_SETTINGS) });
   // An 'error' event without a listener ends the process. The pool listens to its idle clients only.
   const logConnectionError = (error: Error) => logger.warn('database connection lost', { error: error.message });
   pool.on('error', logConnectionError);
@@ -43,6 +45,16 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`, { cause: error });
   }
   return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** Returns a getter that builds the query once per database, for queries on which building costs more than running. */
+export function definePreparedQuery<Query>(prepareQuery: (database: Queryable) => Query) {
+  const queries = new WeakMap<Queryable, Query>();
+  return (database: Queryable): Query => {
+    const query = queries.get(database) ?? prepareQuery(database);
+    queries.set(database, query);
+    return query;
+  };
 }
 
 /** Runs `runQueries` in a read-only transaction in which every query sees the same committed state. */

@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../core/bulkWrite.js';
 import type { Queryable } from '../../core/database.js';
@@ -36,16 +36,22 @@ const JOB_COLUMNS = sql.raw(`
   ${selectChildren('status_events', 'position', STATUS_EVENT_COLUMNS)} AS "statusEvents"
 `);
 
-/** Returns jobs with their child rows: open jobs first, then the most recently finished. */
-export async function listJobs(database: Queryable, orgId: string, condition: SQL): Promise<Job[]> {
-  const { rows } = await database.execute<Job>(sql`
-    SELECT ${JOB_COLUMNS} FROM jobs WHERE ${and(eq(jobs.orgId, orgId), condition)} ORDER BY completed_at DESC, id DESC
+/** Returns the JSON text of each `Job`: open jobs first, then the most recently finished. */
+export async function listSerializedJobs(database: Queryable, orgId: string, jobIds: string[]): Promise<string[]> {
+  if (jobIds.length === 0) return [];
+  const { rows } = await database.execute<{ json: string }>(sql`
+    SELECT row_to_json(job)::text AS json FROM (
+      SELECT ${JOB_COLUMNS} FROM jobs
+      WHERE org_id = ${orgId} AND ${matchAnyId(jobs.id, jobIds)}
+      ORDER BY completed_at DESC, id DESC
+    ) job
   `);
-  return rows;
+  return rows.map((row) => row.json);
 }
 
 export async function listJobsById(database: Queryable, orgId: string, jobIds: string[]): Promise<Job[]> {
-  return jobIds.length === 0 ? [] : listJobs(database, orgId, matchAnyId(jobs.id, jobIds));
+  const serializedJobs = await listSerializedJobs(database, orgId, jobIds);
+  return serializedJobs.map((json) => JSON.parse(json) as Job);
 }
 
 export async function getJob(database: Queryable, orgId: string, jobId: string): Promise<Job> {

@@ -21,17 +21,26 @@ export interface OrganizationWrite extends Actor {
   logChange(entityType: EntityChange['entityType'], entityId: string): void;
 }
 
+/** Returns the caller's active `membership`. Throws if it is absent, or if the API token is another organization's. */
+export function requireAccess<Membership>(
+  caller: Caller,
+  orgId: string,
+  membership: Membership | undefined,
+): Membership {
+  const isTokenInScope = caller.tokenOrgId === null || caller.tokenOrgId === orgId;
+  if (!membership || !isTokenInScope) {
+    throw new ApiError('NOT_A_MEMBER', `caller is not a member of organization ${orgId}`);
+  }
+  return membership;
+}
+
 export async function requireMember(database: Queryable, caller: Caller, orgId: string): Promise<Actor> {
-  const { userId, tokenOrgId } = caller;
+  const { userId } = caller;
   const [membership] = await database
     .select({ role: memberships.role })
     .from(memberships)
     .where(and(eq(memberships.orgId, orgId), eq(memberships.userId, userId), eq(memberships.active, true)));
-  const isTokenInScope = tokenOrgId === null || tokenOrgId === orgId;
-  if (!membership || !isTokenInScope) {
-    throw new ApiError('NOT_A_MEMBER', `caller is not a member of organization ${orgId}`);
-  }
-  return { orgId, userId, role: membership.role };
+  return { orgId, userId, role: requireAccess(caller, orgId, membership).role };
 }
 
 export function requireManager({ role }: Actor): void {

@@ -1,36 +1,42 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { type Database, type Queryable, readConsistently } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
 import { LIMITS } from '../../core/rules.js';
+import { idSchema } from '../../core/validation.js';
 import type { Caller } from '../auth/tokens.service.js';
 import { listCustomers } from '../customers/customers.queries.js';
-import { listJobs, listJobsById } from '../jobs/jobs.queries.js';
+import { listJobsById } from '../jobs/jobs.queries.js';
 import { listMembers } from '../members/members.queries.js';
-import { requireMember } from '../organizations/access.service.js';
 import { toOrganization } from '../organizations/organizations.service.js';
 import { organizations } from '../organizations/organizations.tables.js';
 import { listTemplates } from '../templates/templates.queries.js';
 import type { EntityChange } from './changeLog.service.js';
+import { IS_NEWEST_CHANGE, readFeedPosition } from './feedPosition.js';
 import { changeLog } from './sync.tables.js';
 import type { ChangeFeed } from './sync.validation.js';
 
 /** Above this, a snapshot is cheaper to send than the changes. */
 const MAX_CHANGED_JOBS = 3 * LIMITS.MAX_CACHED_FINISHED_JOBS;
 
-/** Returns the organization, its newest cursor, and the sequence of `since` if the change log has that cursor. */
-async function readFeedPosition(database: Queryable, caller: Caller, orgId: string, since: string | null) {
-  await requireMember(database, caller, orgId);
-  const sinceChange = alias(changeLog, 'since_change');
-  const [row] = await database
-    .select({ organization: organizations, cursor: changeLog.cursor, sinceSequence: sinceChange.sequence })
-    .from(organizations)
-    .innerJoin(changeLog, and(eq(changeLog.orgId, orgId), eq(changeLog.sequence, organizations.changeSequence)))
-    .leftJoin(sinceChange, and(eq(sinceChange.orgId, orgId), sql`${sinceChange.cursor} = ${since}`))
-    .where(eq(organizations.id, orgId));
-  if (!row) throw new ApiError('NOT_A_MEMBER', `organization ${orgId} does not exist`);
-  return { ...row, organization: toOrganization(row.organization) };
+/** Reads in progress, by cursor range. A change ends all long polls of its organization, and they share one read. */
+const pendingDeltas = new Map<string, Promise<ChangeFeed>>();
+
+const sinceChange = alias(changeLog, 'since_change');
+
+/** Returns the sequence of `since`, and the organization with its newest cursor. */
+async function readDeltaRange(transaction: Queryable, orgId: string, since: string) {
+  if (idSchema.safeParse(since).success) {
+    const [range] = await transaction
+      .select({ sinceSequence: sinceChange.sequence, organization: organizations, cursor: changeLog.cursor })
+      .from(sinceChange)
+      .innerJoin(organizations, eq(organizations.id, sinceChange.orgId))
+      .innerJoin(changeLog, IS_NEWEST_CHANGE)
+      .where(and(eq(sinceChange.orgId, orgId), eq(sinceChange.cursor, since)));
+    if (range) return { ...range, organization: toOrganization(range.organization) };
+  }
+  throw new ApiError('CURSOR_EXPIRED', 'since is malformed, unknown or pruned', { field: 'since' });
 }
 
 async function listChangedIds(transaction: Queryable, orgId: string, sinceSequence: number) {
@@ -49,31 +55,8 @@ async function listChangedIds(transaction: Queryable, orgId: string, sinceSequen
   return idsByType;
 }
 
-export function readSnapshot(database: Database, caller: Caller, orgId: string): Promise<ChangeFeed> {
-  const isOpenOrRecent = sql`id = ANY(ARRAY(
-    SELECT id FROM jobs WHERE org_id = ${orgId} AND completed_at IS NULL
-    UNION ALL (
-      SELECT id FROM jobs WHERE org_id = ${orgId} AND completed_at IS NOT NULL
-      ORDER BY completed_at DESC, id DESC LIMIT ${LIMITS.MAX_CACHED_FINISHED_JOBS}
-    )
-  ))`;
-  return readConsistently(database, async (transaction) => {
-    const { cursor, organization } = await readFeedPosition(transaction, caller, orgId, null);
-    return {
-      cursor,
-      organization,
-      jobs: await listJobs(transaction, orgId, isOpenOrRecent),
-      customers: await listCustomers(transaction, orgId),
-      members: await listMembers(transaction, orgId),
-      templates: await listTemplates(transaction, orgId),
-      deletedIds: [],
-    };
-  });
-}
-
-async function readDelta(transaction: Queryable, caller: Caller, orgId: string, since: string | null) {
-  const { cursor, organization, sinceSequence } = await readFeedPosition(transaction, caller, orgId, since);
-  if (sinceSequence === null) throw new ApiError('CURSOR_EXPIRED', 'since is unknown or pruned', { field: 'since' });
+async function readDelta(transaction: Queryable, orgId: string, since: string): Promise<ChangeFeed> {
+  const { cursor, organization, sinceSequence } = await readDeltaRange(transaction, orgId, since);
   const ids = await listChangedIds(transaction, orgId, sinceSequence);
   if (ids.job.length > MAX_CHANGED_JOBS) {
     const message = `changed job count ${ids.job.length} exceeds MAX_CHANGED_JOBS ${MAX_CHANGED_JOBS}`;
@@ -89,17 +72,24 @@ async function readDelta(transaction: Queryable, caller: Caller, orgId: string, 
   return { cursor, organization, jobs, customers, members, templates, deletedIds };
 }
 
-/** `since` is null for a malformed cursor. */
 export async function readChanges(
   database: Database,
   caller: Caller,
   orgId: string,
-  since: string | null,
+  since: string,
 ): Promise<ChangeFeed> {
   // Most pulls find no change, which needs no transaction.
-  const { cursor, organization } = await readFeedPosition(database, caller, orgId, since);
+  const { cursor, organization } = await readFeedPosition(database, caller, orgId);
   if (cursor === since) {
     return { cursor, organization, jobs: [], customers: [], members: [], templates: [], deletedIds: [] };
   }
-  return readConsistently(database, (transaction) => readDelta(transaction, caller, orgId, since));
+
+  const key = `${cursor}/${since}`;
+  const delta =
+    pendingDeltas.get(key) ??
+    readConsistently(database, (transaction) => readDelta(transaction, orgId, since)).finally(() =>
+      pendingDeltas.delete(key),
+    );
+  pendingDeltas.set(key, delta);
+  return delta;
 }

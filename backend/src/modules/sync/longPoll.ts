@@ -1,22 +1,21 @@
 import type { Response } from 'express';
 
 import type { AppContext } from '../../core/context.js';
-import { authenticateRequest, type Caller } from '../auth/tokens.service.js';
+import type { Caller } from '../auth/tokens.service.js';
 import { readChanges } from './changeFeed.service.js';
 import type { ChangeFeed } from './sync.validation.js';
 
 interface LongPoll {
   caller: Caller;
   orgId: string;
-  since: string | null;
+  since: string;
   timeoutSeconds: number;
   response: Response;
 }
 
 /** Returns on the first change after `since`, or without changes on timeout, disconnection or shutdown. */
 export async function pollChanges({ database, changeListener }: AppContext, poll: LongPoll): Promise<ChangeFeed> {
-  const { orgId, since, timeoutSeconds, response } = poll;
-  let { caller } = poll;
+  const { caller, orgId, since, timeoutSeconds, response } = poll;
   let isTimedOut = timeoutSeconds === 0;
   let resolveWait = () => {};
 
@@ -36,11 +35,11 @@ export async function pollChanges({ database, changeListener }: AppContext, poll
 
       await nextEvent;
       if (response.closed) return feed;
-      // The token can be revoked during the wait. readChanges checks membership again.
-      caller = await authenticateRequest(database, response.req.headers.authorization);
     }
   } finally {
     clearTimeout(timer);
     unsubscribe();
+    // During shutdown, the client's next poll must go to another instance.
+    if (changeListener.isClosed) response.set('Connection', 'close');
   }
 }

@@ -1,7 +1,7 @@
 import { defineRoute } from '../../core/route.js';
-import { idSchema, organizationParamsSchema } from '../../core/validation.js';
-import { readSnapshot } from './changeFeed.service.js';
+import { organizationParamsSchema } from '../../core/validation.js';
 import { pollChanges } from './longPoll.js';
+import { sendSnapshot } from './snapshot.service.js';
 import { syncOperations } from './sync.service.js';
 import {
   changeFeedQuerySchema,
@@ -47,11 +47,10 @@ export const syncRoutes = [
     params: organizationParamsSchema,
     query: changeFeedQuerySchema,
     status: 200,
-    result: changeFeedSchema,
-    handle({ context, caller, params: { orgId }, query, response }) {
-      if (query.since === undefined) return readSnapshot(context.database, caller, orgId);
-      const since = idSchema.safeParse(query.since).data ?? null;
-      return pollChanges(context, { caller, orgId, since, timeoutSeconds: query.timeoutSeconds ?? 0, response });
+    otherResponses: { 200: { description: 'Success.', content: { 'application/json': { schema: changeFeedSchema } } } },
+    async handle({ context, caller, params: { orgId }, query: { since, timeoutSeconds = 0 }, response }) {
+      if (since === undefined) await sendSnapshot(context.database, caller, orgId, response);
+      else response.json(await pollChanges(context, { caller, orgId, since, timeoutSeconds, response }));
     },
   }),
 ];

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { THEMES } from '../components/ui/theme';
 import * as syncState from '../domain/syncState';
 import { setThemePreference } from '../store/slices/preferences';
-import { buildCustomerCreate, ORG_ID } from '../tests/support/builders';
+import { buildCustomerCreate, buildOrganization, ORG_ID } from '../tests/support/builders';
 import { launchApp, pressButton, pressControl, renderApp } from '../tests/support/renderApp';
 import { withholdResponse } from '../tests/support/StubServer';
 
@@ -89,4 +89,12 @@ test('the screens recover from a render error with the outbox intact', async () 
   await pressButton('Try again');
 
   expect(screen.getByText('Offline · 1 to send')).toBeOnTheScreen();
+});
+
+test('the header shows a rename from another device', async () => {
+  const app = await renderApp();
+
+  await app.receiveChanges({ organization: buildOrganization({ name: 'Hilltop Bikes' }) });
+
+  expect(screen.getByText('Hilltop Bikes')).toBeOnTheScreen();
 });

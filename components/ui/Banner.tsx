@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { getTint, MESSAGE_APPEARANCE, type MessageVariant, radii, spacing, useTheme } from './theme';
+import { MESSAGE_APPEARANCE, type MessageVariant, radii, spacing, useTheme } from './theme';
 
 interface BannerProps {
   variant: MessageVariant;
@@ -15,7 +15,7 @@ export function Banner({ variant, message, action }: BannerProps) {
   const { colors } = useTheme();
   const { icon, color } = MESSAGE_APPEARANCE[variant];
   return (
-    <View style={[styles.banner, { backgroundColor: getTint(colors[color]) }]}>
+    <View style={[styles.banner, { backgroundColor: colors.surface, borderColor: colors[color] }]}>
       <Icon name={icon} color={color} />
       <Text role={variant === 'error' ? 'alert' : 'status'} aria-live="polite" variant="detail" style={styles.message}>
         {message}
@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
+    borderWidth: 1,
   },
   message: { flex: 1, paddingVertical: spacing.md },
   action: { marginHorizontal: -spacing.md },

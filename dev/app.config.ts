@@ -11,7 +11,7 @@ const appConfig = createAppConfig('..');
 export default {
   ...appConfig,
   platforms: [...appConfig.platforms, 'web'],
-  web: { favicon: '../assets/splash-icon.png' },
+  web: { favicon: require.resolve('../assets/splash-icon.png') },
   ios: {
     ...appConfig.ios,
     infoPlist: { ...appConfig.ios.infoPlist, NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },

@@ -18,6 +18,7 @@
 
 .system-dialog h2 {
   margin: 0 0 8px;
+  outline: none;
   font:
     18px/26px Poppins_600SemiBold,
     system-ui;

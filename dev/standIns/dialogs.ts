@@ -21,7 +21,8 @@ export const dialogs: DialogService = {
       };
       dialog.oncancel = () => closeDialog(null);
       dialog.append(
-        createElement('h2', { textContent: title }),
+        // The title takes the initial focus, so that Enter chooses no button.
+        createElement('h2', { textContent: title, tabIndex: -1, autofocus: true }),
         createElement('p', { textContent: message }),
         ...buttons.map(({ label, value, isDestructive }) =>
           createElement('button', {
@@ -30,7 +31,7 @@ export const dialogs: DialogService = {
             onclick: () => closeDialog(value),
           }),
         ),
-        createElement('button', { textContent: cancelLabel, autofocus: true, onclick: () => closeDialog(null) }),
+        createElement('button', { textContent: cancelLabel, onclick: () => closeDialog(null) }),
       );
       document.body.append(dialog);
       dialog.showModal();

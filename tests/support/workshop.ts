@@ -5,6 +5,8 @@ import { type ApiUser, registerUser, type Registration } from '../../dev/seed/ap
 import { listTransitions } from '../../dev/seed/statusPaths';
 import type { ChangeFeed, Customer, Job, JobStatus, Operation, Role } from '../../types/api.generated';
 
+export const DEFAULT_WORKSHOP_NAME = 'Lakeside Cycles';
+
 type CustomerFields = Partial<Omit<Customer, 'id' | 'orgId'>>;
 type JobCreatePayload = Extract<Operation, { op: 'job.create' }>['payload'];
 
@@ -30,7 +32,7 @@ export class Workshop {
   ) {}
 
   /** Without `existingManager`, registers a manager named Alex Rivera. */
-  static async create(apiUrl: string, name = 'Lakeside Cycles', existingManager?: ApiUser): Promise<Workshop> {
+  static async create(apiUrl: string, name = DEFAULT_WORKSHOP_NAME, existingManager?: ApiUser): Promise<Workshop> {
     const manager = existingManager ?? (await registerUser(apiUrl, buildRegistration('Alex Rivera')));
     const { id } = await manager.api.createOrganization(name);
     return new Workshop(apiUrl, id, name, manager);

@@ -2,6 +2,7 @@ import type { Browser, BrowserContext, BrowserContextOptions, ConsoleMessage, Pa
 
 import { type Login, signInUser } from '../../../dev/seed/apiUser';
 import { AIRPLANE_MODE_KEY, API_URL_KEY, CREDENTIALS_KEY, OPEN_URL_EVENT } from '../../../dev/standIns/pageContract';
+import { DEFAULT_WORKSHOP_NAME } from '../workshop';
 import type { PreviewUrls } from './previewServers';
 
 const PHONE_OPTIONS: BrowserContextOptions = {
@@ -16,6 +17,8 @@ const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
 export interface DeviceOptions extends BrowserContextOptions {
   /** Opens the app with a new session of this user. Without it, the app opens signed out. */
   user?: Login;
+  /** The organization that `user` picks, by default that of the `workshop` fixture. Null stays on the picker. */
+  organizationName?: string | null;
 }
 
 async function buildStorageState({ apiUrl, previewUrl }: PreviewUrls, user: Login | undefined) {
@@ -40,13 +43,14 @@ export class Device {
     private readonly urls: PreviewUrls,
   ) {}
 
-  static async open(browser: Browser, urls: PreviewUrls, { user, ...options }: DeviceOptions = {}): Promise<Device> {
+  static async open(browser: Browser, urls: PreviewUrls, options: DeviceOptions = {}): Promise<Device> {
+    const { user, organizationName = DEFAULT_WORKSHOP_NAME, ...contextOptions } = options;
     const storageState = await buildStorageState(urls, user);
     const context = await browser.newContext({
       ...PHONE_OPTIONS,
       timezoneId: process.env.TZ,
       storageState,
-      ...options,
+      ...contextOptions,
     });
     const device = new Device(context, await context.newPage(), urls);
     device.recordErrors();
@@ -54,7 +58,16 @@ export class Device {
     const devTools = await context.newCDPSession(device.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     await device.page.goto(urls.previewUrl);
+    if (user && organizationName) {
+      await device.page.getByRole('button', { name: organizationName }).click();
+      await device.waitUntilSynced();
+    }
     return device;
+  }
+
+  /** Needs a tab on screen, whose header shows the sync status. */
+  async waitUntilSynced(): Promise<void> {
+    await this.page.getByRole('button', { name: 'Sync status: Synced' }).waitFor();
   }
 
   /** Turns airplane mode on. Unlike `context.setOffline`, it lets the app's own files load, as they do on a phone. */

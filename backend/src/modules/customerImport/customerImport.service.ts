@@ -73,7 +73,7 @@ export async function importCustomers(
   orgId: string,
   { file, dryRun = false, mapping: requestedMapping }: ImportOptions & { file: Buffer },
 ): Promise<ImportReport> {
-  const sheet = await readSheet(file);
+  const sheet = readSheet(file);
   const mapping = requestedMapping ?? detectMapping(sheet.columns);
   requireMappedColumns(mapping, sheet.columns.length);
   if (mapping.name.length === 0 && !dryRun) {

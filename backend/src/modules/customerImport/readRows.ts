@@ -1,7 +1,3 @@
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
-
-import { CsvError, type Info, parse } from 'csv-parse';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
@@ -16,9 +12,14 @@ export interface SheetRow {
 
 /** Windows-1250 is absent: in a short list of names it cannot be told from Windows-1252. */
 const ENCODINGS = ['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'cp1251', 'cp932'];
-const CHUNK_BYTES = 64 * 1024;
-/** Excel's row limit. A sheet whose whole columns are formatted is saved with this many rows, nearly all empty. */
-const MAX_ROW_NUMBER = 1_048_576;
+const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
+/** Above every field's limit, so a truncated value is still reported as too long. */
+const MAX_CELL_LENGTH = 2000;
+/** The parser holds a whole row in memory, at many times its size in the file. */
+const MAX_LINE_LENGTH = 500_000;
+const OVERLONG_LINE = new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm');
+/** Counts empty rows too. Excel can save a formatted sheet with all of its 1,048,576 rows. */
+const MAX_ROW_NUMBER = 1_100_000;
 
 export function createFileLimitError(limitName: 'MAX_IMPORT_ROWS' | 'MAX_IMPORT_COLUMNS', field: string): ApiError {
   const limit = LIMITS[limitName];
@@ -35,42 +36,37 @@ function decodeText(file: Buffer): string {
   throw new ApiError(code, `file type is ${mimeType}, expected CSV text`, { field: 'file' });
 }
 
-/** Returns to the event loop between chunks, so that a large file does not block other requests. */
-async function* generateChunks(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    yield await setImmediate(bytes.subarray(offset, offset + CHUNK_BYTES));
+/** Papa Parse expects one kind of line ending, and an opening quote directly after its separator. */
+const normalizeSyntax = (text: string) => text.replaceAll(/\r\n?/g, '\n').replaceAll(/([,;\t|]) +"(?!")/g, '$1"');
+
+/** Returns the rows of a CSV file that are not empty, and stops after `maxRowCount` of them. */
+export function readRows(file: Buffer, maxRowCount: number): SheetRow[] {
+  const text = normalizeSyntax(decodeText(file));
+  if (OVERLONG_LINE.test(text)) {
+    throw new ApiError('IMPORT_FILE_NOT_TEXT', `a line exceeds MAX_LINE_LENGTH ${MAX_LINE_LENGTH}`, { field: 'file' });
   }
-}
+  const { delimiter } = Papa.parse(text.slice(0, DELIMITER_SAMPLE_LENGTH), { skipEmptyLines: 'greedy' }).meta;
 
-const countParsedRows = (info: Info) => info.records + info.empty_lines;
-
-/** Yields the rows of a CSV file that are not empty. */
-export async function* readRows(file: Buffer): AsyncGenerator<SheetRow> {
-  const text = decodeText(file);
-  const parser = parse({
-    delimiter: Papa.parse(text.slice(0, CHUNK_BYTES), { preview: 1, skipEmptyLines: 'greedy' }).meta.delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    skip_empty_lines: true,
-    trim: true,
-    info: true,
-  });
-  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(
-    generateChunks(Buffer.from(text)),
-  ).pipe(parser);
-
-  try {
-    for await (const { record, info } of records) {
-      const rowNumber = countParsedRows(info);
-      const usedColumnCount = record.findLastIndex((cell) => cell.trim() !== '') + 1;
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    // Fast mode splits the whole file before the first step, which delays a refusal.
+    fastMode: false,
+    step({ data, errors: [error] }, parser) {
+      rowNumber += 1;
+      if (error)
+        throw new ApiError('IMPORT_INVALID_QUOTE', `row ${rowNumber}: ${error.message}`, { field: 'file', rowNumber });
       if (rowNumber > MAX_ROW_NUMBER) throw createFileLimitError('MAX_IMPORT_ROWS', 'rows');
+
+      const usedColumnCount = data.findLastIndex((cell) => cell.trim() !== '') + 1;
+      if (usedColumnCount === 0) return;
       if (usedColumnCount > LIMITS.MAX_IMPORT_COLUMNS) throw createFileLimitError('MAX_IMPORT_COLUMNS', 'columns');
-      if (usedColumnCount > 0) yield { rowNumber, cells: record.slice(0, LIMITS.MAX_IMPORT_COLUMNS) };
-    }
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    const rowNumber = countParsedRows(parser.info) + 1;
-    const message = `row ${rowNumber} has an unclosed or misplaced quote (${error.code})`;
-    throw new ApiError('IMPORT_INVALID_QUOTE', message, { field: 'file', rowNumber });
-  }
+      const cells = data.slice(0, LIMITS.MAX_IMPORT_COLUMNS).map((cell) => cell.trim().slice(0, MAX_CELL_LENGTH));
+      rows.push({ rowNumber, cells });
+      if (rows.length === maxRowCount) parser.abort();
+    },
+  });
+  return rows;
 }

@@ -7,6 +7,14 @@ import { readSheet } from './readSheet.js';
 const readText = (text) => readSheet(Buffer.from(text));
 const getCells = (sheet) => sheet.dataRows.map((row) => row.cells);
 
+function catchError(action) {
+  try {
+    action();
+  } catch (error) {
+    return error;
+  }
+}
+
 /** Returns the first local file header of a ZIP archive, which is the container of an .xlsx file. */
 function buildZipHeader(entryName) {
   const header = Buffer.concat([Buffer.from('PK\x03\x04')], 30);
@@ -25,66 +33,72 @@ describe('file formats', () => {
     ['windows-1252', false, 'Søren O’Neill'],
     ['windows-1251', false, 'Иван Петров'],
     ['shift_jis', false, '山田 太郎'],
-  ])('%s is decoded (byte order mark: %s)', async (encoding, addBOM, name) => {
-    const sheet = await readSheet(iconv.encode(`Name,Phone\r\n${name},0123\r\n`, encoding, { addBOM }));
+  ])('%s is decoded (byte order mark: %s)', (encoding, addBOM, name) => {
+    const sheet = readSheet(iconv.encode(`Name,Phone\r\n${name},0123\r\n`, encoding, { addBOM }));
 
     expect(getCells(sheet)).toEqual([[name, '0123']]);
   });
 
-  test('the only accent of a long file is decoded', async () => {
+  test('the only accent of a long file is decoded', () => {
     const text = `Name\n${'Someone With A Long Name\n'.repeat(20_000)}Hélène\n`;
 
-    const sheet = await readSheet(iconv.encode(text, 'windows-1252'));
+    const sheet = readSheet(iconv.encode(text, 'windows-1252'));
 
     expect(getCells(sheet).at(-1)).toEqual(['Hélène']);
   });
 
-  test.each([',', ';', '\t', '|', ', '])('the separator %j is detected', async (separator) => {
-    const sheet = await readText(`Name${separator}Address\nIda${separator}"3 Mill Road, Ashby"\n`);
+  test.each([',', ';', '\t', '|', ', '])('the separator %j is detected', (separator) => {
+    const sheet = readText(`Name${separator}Address\nIda${separator}"3 Mill Road, Ashby"\n`);
 
     expect(getCells(sheet)).toEqual([['Ida', '3 Mill Road, Ashby']]);
   });
 
-  test('line endings can be mixed', async () => {
-    const sheet = await readText('Name\r\nIda\nOmar\rLena');
+  test('a quote inside an unquoted cell is text', () => {
+    const sheet = readText('Name,Bike\nIda,29" hardtail');
+
+    expect(getCells(sheet)).toEqual([['Ida', '29" hardtail']]);
+  });
+
+  test('line endings can be mixed', () => {
+    const sheet = readText('Name\r\nIda\nOmar\rLena');
 
     expect(getCells(sheet)).toEqual([['Ida'], ['Omar'], ['Lena']]);
   });
 });
 
 describe('rows', () => {
-  test('title rows above the header are not data', async () => {
-    const sheet = await readText('Customer;;\nExported;2026-05-01;\n\nName;Phone;Email\nIda;0123;');
+  test('title rows above the header are not data', () => {
+    const sheet = readText('Customer;;\nExported;2026-05-01;\n\nName;Phone;Email\nIda;0123;');
 
     expect(sheet).toMatchObject({ headerRowNumber: 4, dataRows: [{ rowNumber: 5 }] });
   });
 
-  test('row numbers count empty rows, and a multi-line cell once', async () => {
-    const sheet = await readText('Name,Address\n\nIda,"3 Mill Road\nAshby"\n,\n  \nOmar,');
+  test('row numbers count empty rows, and a multi-line cell once', () => {
+    const sheet = readText('Name,Address\n\nIda,"3 Mill Road\nAshby"\n,\n  \nOmar,');
 
     expect(sheet.dataRows.map((row) => row.rowNumber)).toEqual([3, 6]);
   });
 
-  test('a first row of unknown labels is the header', async () => {
-    const sheet = await readText('Nimi,Puhelin\nIda,0123');
+  test('a first row of unknown labels is the header', () => {
+    const sheet = readText('Nimi,Puhelin\nIda,0123');
 
     expect(sheet.columns.map((column) => column.header)).toEqual(['Nimi', 'Puhelin']);
   });
 
-  test('a file without a header keeps its first row as data', async () => {
-    const sheet = await readText('Ida,0123\nOmar,0456');
+  test('a file without a header keeps its first row as data', () => {
+    const sheet = readText('Ida,0123\nOmar,0456');
 
     expect(sheet).toMatchObject({ headerRowNumber: null, dataRows: [{ rowNumber: 1 }, { rowNumber: 2 }] });
   });
 
-  test('a repeated header is not data', async () => {
-    const sheet = await readText('Name\nIda\nName\nOmar');
+  test('a repeated header is not data', () => {
+    const sheet = readText('Name\nIda\nName\nOmar');
 
     expect(getCells(sheet)).toEqual([['Ida'], ['Omar']]);
   });
 
-  test('title and empty rows do not count towards MAX_IMPORT_ROWS', async () => {
-    const sheet = await readText(`Our list\nName\n${'Ida\n\n'.repeat(LIMITS.MAX_IMPORT_ROWS)}`);
+  test('title and empty rows do not count towards MAX_IMPORT_ROWS', () => {
+    const sheet = readText(`Our list\nName\n${'Ida\n\n'.repeat(LIMITS.MAX_IMPORT_ROWS)}`);
 
     expect(sheet.dataRows).toHaveLength(LIMITS.MAX_IMPORT_ROWS);
   });
@@ -95,25 +109,26 @@ describe('refused files', () => {
     ['a workbook', 'IMPORT_FILE_IS_WORKBOOK', buildZipHeader('xl/workbook.xml')],
     ['binary data', 'IMPORT_FILE_NOT_TEXT', Buffer.from(Array.from({ length: 256 }, (_, byte) => byte))],
     ['a PDF file', 'IMPORT_FILE_NOT_TEXT', Buffer.from('%PDF-1.7\n')],
+    ['a megabyte without a line break', 'IMPORT_FILE_NOT_TEXT', Buffer.alloc(1_000_000, 'a,')],
     ['an empty file', 'IMPORT_FILE_EMPTY', Buffer.alloc(0)],
     ['a header without rows', 'IMPORT_FILE_EMPTY', Buffer.from('Name,Phone\n,\n')],
-  ])('%s is %s', async (_description, code, file) => {
-    await expect(readSheet(file)).rejects.toMatchObject({ code });
+  ])('%s is %s', (_description, code, file) => {
+    expect(catchError(() => readSheet(file))).toMatchObject({ code });
   });
 
   test.each([
     ['the end of the file', 'Name,Address\nIda,\nOmar,"3 Mill Road\nLena,'],
     ['a later quote', 'Name,Address\nIda,\nOmar,"3 Mill Road\nLena,"5 Dock Street"'],
-  ])('an unclosed quote that runs to %s names its row', async (_description, text) => {
-    await expect(readText(text)).rejects.toMatchObject({ code: 'IMPORT_INVALID_QUOTE', details: { rowNumber: 3 } });
+  ])('an unclosed quote that runs to %s names its row', (_description, text) => {
+    expect(catchError(() => readText(text))).toMatchObject({ code: 'IMPORT_INVALID_QUOTE', details: { rowNumber: 3 } });
   });
 
   test.each([
     ['rows', LIMITS.MAX_IMPORT_ROWS, 'Ida\n'],
     ['columns', LIMITS.MAX_IMPORT_COLUMNS, 'Ida,'],
-  ])('more %s than %i are refused with the limit', async (field, limit, repeatedText) => {
+  ])('more %s than %i are refused with the limit', (field, limit, repeatedText) => {
     const text = `Name\n${repeatedText.repeat(limit + 1)}`;
 
-    await expect(readText(text)).rejects.toMatchObject({ code: 'LIMIT_EXCEEDED', details: { field, limit } });
+    expect(catchError(() => readText(text))).toMatchObject({ code: 'LIMIT_EXCEEDED', details: { field, limit } });
   });
 });

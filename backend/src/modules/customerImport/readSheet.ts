@@ -32,13 +32,8 @@ function findHeaderRow(topRows: SheetRow[]): SheetRow | undefined {
   return firstTableRow && isLabelRow(firstTableRow) ? firstTableRow : undefined;
 }
 
-export async function readSheet(file: Buffer): Promise<Sheet> {
-  const rows: SheetRow[] = [];
-  for await (const row of readRows(file)) {
-    rows.push(row);
-    if (rows.length > HEADER_SEARCH_ROWS + LIMITS.MAX_IMPORT_ROWS) break;
-  }
-
+export function readSheet(file: Buffer): Sheet {
+  const rows = readRows(file, HEADER_SEARCH_ROWS + LIMITS.MAX_IMPORT_ROWS + 1);
   const headerRow = findHeaderRow(rows.slice(0, HEADER_SEARCH_ROWS));
   const bodyRows = headerRow ? rows.slice(rows.indexOf(headerRow) + 1) : rows;
   if (bodyRows.length > LIMITS.MAX_IMPORT_ROWS) throw createFileLimitError('MAX_IMPORT_ROWS', 'rows');

@@ -99,7 +99,7 @@ export async function openAddressFile(filePath: string): Promise<AddressFile> {
     if (line.trimStart().startsWith('{')) return { format: GEOJSON_FORMAT, rows: readFeatureRows(filePath) };
     const layout = findCsvLayout(line);
     if (layout) {
-      return { format: layout.format, rows: readCsvRows(filePath, layout, lineNumber + (layout.hasHeader ? 1 : 0)) };
+      return { format: layout.format, rows: readCsvRows(filePath, layout, layout.hasHeader ? lineNumber + 1 : 1) };
     }
   }
 

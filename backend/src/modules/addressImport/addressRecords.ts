@@ -1,5 +1,6 @@
 import { LIMITS } from '../../core/rules.js';
 import type { Coordinates } from '../geocoding/geocoding.validation.js';
+import { splitNumberAndUnit } from '../geocoding/normalization.js';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+|\d*[.,]\d+)(e[+-]?\d+)?$/i;
 
@@ -33,6 +34,12 @@ const cleanText = (value?: string | number | null) =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
+/** Removes a spreadsheet's number format: "10,117" and "10117.0" give "10117". */
+const cleanNumeral = (value?: string | number | null) =>
+  cleanText(value)
+    .replace(/^(\d{1,2})[.,](\d{3})$/, '$1$2')
+    .replace(/^(\d+)[.,]0+$/, '$1');
+
 const exceedsLengthLimit = (texts: string[]) => texts.join('').length > LIMITS.MAX_ADDRESS_LENGTH;
 
 /** A comma is always a decimal comma, since no coordinate reaches 1,000. */
@@ -47,11 +54,11 @@ function parseCoordinates(fields: RawFields<Coordinates>): Coordinates | undefin
 
 export function parsePoint(fields: RawFields<PointRecord>): PointRecord | SkippedRow {
   const coordinates = parseCoordinates(fields);
-  const number = cleanText(fields.number);
+  const [number, embeddedUnit] = splitNumberAndUnit(cleanNumeral(fields.number));
   const street = cleanText(fields.street);
-  const unit = cleanText(fields.unit);
+  const unit = cleanText(fields.unit) || embeddedUnit;
   const region = cleanText(fields.region);
-  const postcode = cleanText(fields.postcode);
+  const postcode = cleanNumeral(fields.postcode);
   // Some sources fill the city with a numeric code, which no typed address can match.
   const city = cleanText(fields.city).replace(/^\d+$/, '');
 
@@ -65,8 +72,8 @@ export function parsePoint(fields: RawFields<PointRecord>): PointRecord | Skippe
 
 export function parsePostcode(fields: RawFields<PostcodeRecord>): PostcodeRecord | SkippedRow {
   const coordinates = parseCoordinates(fields);
-  const postcode = cleanText(fields.postcode);
-  const countryCode = cleanText(fields.countryCode);
+  const postcode = cleanNumeral(fields.postcode);
+  const countryCode = cleanText(fields.countryCode).toUpperCase();
   const city = cleanText(fields.city);
 
   if (!coordinates) return { skipReason: 'invalid coordinates' };

@@ -73,18 +73,18 @@ export const GEONAMES_FORMAT: CsvFormat = {
 
 export const GEOJSON_FORMAT: FileFormat = { name: 'OpenAddresses GeoJSON', recordType: 'points' };
 
-const propertySchema = z.union([z.string(), z.number()]).nullish();
+const valueSchema = z.union([z.string(), z.number()]).nullish();
 
 const featureSchema = z.object({
   properties: z.object({
-    number: propertySchema,
-    street: propertySchema,
-    unit: propertySchema,
-    city: propertySchema,
-    region: propertySchema,
-    postcode: propertySchema,
+    number: valueSchema,
+    street: valueSchema,
+    unit: valueSchema,
+    city: valueSchema,
+    region: valueSchema,
+    postcode: valueSchema,
   }),
-  geometry: z.object({ type: z.literal('Point'), coordinates: z.array(z.number()) }),
+  geometry: z.object({ type: z.literal('Point'), coordinates: z.array(valueSchema) }),
 });
 
 export function parseFeatureLine(line: string): ParsedRow {
@@ -92,7 +92,7 @@ export function parseFeatureLine(line: string): ParsedRow {
   try {
     json = JSON.parse(line);
   } catch {
-    return { skipReason: 'line is not a JSON value' };
+    return { skipReason: 'line is not valid JSON (expected one feature per line)' };
   }
   const feature = featureSchema.safeParse(json).data;
   if (!feature) return { skipReason: 'line is not one Point feature' };

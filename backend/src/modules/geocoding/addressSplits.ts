@@ -65,7 +65,8 @@ export function listAddressSplits(words: Word[]): AddressSplit[] {
 }
 
 /** Up to three digits are too few for a postcode: "12 Quarry Lane", "Quarry Lane 12a", but not "Route 7". */
-const SHORT_NUMBER_PATTERN = /(?<!\b(?:box|highway|hwy|interstate|route|rt|rte|us) )\b\d{1,3}[a-z]?\b/;
+const SHORT_NUMBER_PATTERN =
+  /(?<!\b(?:box|county rd|county road|highway|hwy|interstate|route|rt|rte|us) )\b\d{1,3}[a-z]?\b/;
 /** Any other number must lead a street name: "1600 Ferry Road", "B4 Ferry Road", but not "10117 Berlin". */
 const LEADING_NUMBER_PATTERN = /^[a-z]?\d+[a-z]? (?:\p{L}+|\d+(?:st|nd|rd|th)) \S/u;
 

@@ -29,7 +29,7 @@ export const streets = pgTable(
     region: text().notNull(),
     postcode: text().notNull(),
     nameKey: text().notNull(),
-    /** `nameKey` without its street type and direction. */
+    /** `nameKey` without its street type, direction and road network. */
     baseNameKey: text().notNull(),
     cityKey: text().notNull(),
     regionKey: text().notNull(),

@@ -18,7 +18,8 @@ type Locality = Pick<Street, 'cityKey' | 'regionKey' | 'postcodeKey'>;
 /** A postcode is typed as one word or two. */
 function removePostcode(words: Word[], postcodeKey: string): Word[] {
   for (const [index, { text }] of words.entries()) {
-    if (text === postcodeKey) return words.toSpliced(index, 1);
+    // A spreadsheet drops the leading zeros of the postcodes in a file.
+    if (text === postcodeKey || text.replace(/^0+/, '') === postcodeKey) return words.toSpliced(index, 1);
     if (text + (words[index + 1]?.text ?? '') === postcodeKey) return words.toSpliced(index, 2);
   }
   return words;

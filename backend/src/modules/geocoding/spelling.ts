@@ -1,9 +1,10 @@
 import measureEditDistance from 'damerau-levenshtein';
+import { uniq } from 'es-toolkit';
 
 import type { Queryable } from '../../core/database.js';
-import { CANONICAL_FORM_BY_SPELLING } from './abbreviations.js';
+import { CANONICAL_FORM_BY_SPELLING, STATE_CODE_BY_NAME } from './abbreviations.js';
 import { findWordsByVariant } from './geocoding.queries.js';
-import { hasDigit, type Word } from './normalization.js';
+import { expandCompoundName, hasDigit, type Word } from './normalization.js';
 
 /** These bound the work for a long text that is not an address. */
 const MAX_CHECKED_WORDS = 12;
@@ -15,6 +16,8 @@ const listVariants = (text: string) => [
   text,
   ...[...text].map((_, index, letters) => letters.toSpliced(index, 1).join('')),
 ];
+
+const listSpellings = (text: string) => uniq([text, expandCompoundName(text)]);
 
 const listWordSplits = (text: string) =>
   Array.from({ length: text.length - 1 }, (_, index) => [text.slice(0, index + 1), text.slice(index + 1)]);
@@ -33,14 +36,21 @@ export async function listCorrections(database: Queryable, words: Word[]): Promi
     .filter(({ text }) => !hasDigit(text) && text.length <= MAX_WORD_LENGTH);
   const importedWords = await findWordsByVariant(
     database,
-    checkedWords.flatMap(({ text, joinedText }) => [...listVariants(text), ...listWordSplits(text).flat(), joinedText]),
+    checkedWords.flatMap(({ text, joinedText }) => [
+      ...listSpellings(text).flatMap(listVariants),
+      ...listWordSplits(text).flat(),
+      joinedText,
+    ]),
   );
-  const knownWords = new Set([...importedWords, ...CANONICAL_FORM_BY_SPELLING.keys()]);
+  const knownWords = new Set([...importedWords, ...CANONICAL_FORM_BY_SPELLING.keys(), ...STATE_CODE_BY_NAME.keys()]);
 
   const corrections = checkedWords.flatMap(({ text, segmentIndex, index, joinedText }) => {
     const replaceWords = (wordCount: number, texts: string[]) =>
       words.toSpliced(index, wordCount, ...texts.map((newText) => ({ text: newText, segmentIndex })));
-    const similarWords = text.length > 1 ? [...knownWords].filter((knownWord) => isOneEditApart(text, knownWord)) : [];
+    const spellings = text.length > 1 ? listSpellings(text) : [];
+    const similarWords = [...knownWords].filter((knownWord) =>
+      spellings.some((spelling) => isOneEditApart(spelling, knownWord)),
+    );
     const wordSplits = listWordSplits(text).filter((parts) => parts.every((part) => knownWords.has(part)));
     return [
       ...similarWords.map((similarWord) => replaceWords(1, [similarWord])),

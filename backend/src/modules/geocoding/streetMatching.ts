@@ -38,6 +38,11 @@ function indexStreets(streets: Street[], property: 'nameKey' | 'baseNameKey') {
   return (key: string) => streetsByKey.get(key) ?? [];
 }
 
+function isUncertainSplit({ hasPrefix, numberKey, isNumberFirst }: AddressSplit, { postcodeKey }: Street): boolean {
+  const mayBePostcode = !isNumberFirst && numberKey !== '' && numberKey === postcodeKey;
+  return hasPrefix || mayBePostcode;
+}
+
 function scoreStreets(streets: Street[], split: AddressSplit, nameMatch: NameMatch): StreetMatch[] {
   return streets.map((street) => ({
     street,
@@ -47,10 +52,7 @@ function scoreStreets(streets: Street[], split: AddressSplit, nameMatch: NameMat
     penalty:
       NAME_PENALTIES[nameMatch] +
       LOCALITY_PENALTIES[matchLocality(split.localityWords, street)] +
-      // A number that equals the street's postcode may not be a house number.
-      (split.hasPrefix || (split.numberKey !== '' && split.numberKey === street.postcodeKey)
-        ? UNCERTAIN_SPLIT_PENALTY
-        : 0),
+      (isUncertainSplit(split, street) ? UNCERTAIN_SPLIT_PENALTY : 0),
   }));
 }
 

@@ -34,6 +34,11 @@ const MESSAGES: Partial<Record<string, string>> = {
   DUPLICATE_ID: 'This was already saved.',
   PAYLOAD_TOO_LARGE: 'It is too large to send.',
   INVALID_IMAGE: 'The photo could not be read.',
+  IMPORT_FILE_IS_WORKBOOK: 'This is a spreadsheet workbook. Save it as CSV, then choose that file.',
+  IMPORT_FILE_NOT_TEXT: 'This is not a CSV file. Save your list as CSV, then choose that file.',
+  IMPORT_FILE_EMPTY: 'There are no customers in this file.',
+  IMPORT_INVALID_QUOTE: 'A quotation mark in this file is not closed. Fix it, then try again.',
+  IMPORT_NAME_COLUMN_MISSING: 'Choose the column that holds the names.',
   LIMIT_EXCEEDED: 'There is no room for more of these.',
   INVALID_TRANSITION: 'You cannot move the job to that status.',
 } satisfies Partial<Record<ErrorCode | LocalErrorCode, string>>;

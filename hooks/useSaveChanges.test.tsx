@@ -8,6 +8,8 @@ import { useSaveChanges } from './useSaveChanges';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn(async () => {}) }));
 
+jest.useFakeTimers();
+
 function renderSaveChanges(saveChanges) {
   const wrapper = ({ children }) => (
     <SessionProvider value={{ sync: { saveChanges } }}>

@@ -7,6 +7,7 @@ import type { AppContext } from '../../core/context.js';
 import { ApiError } from '../../core/errors.js';
 import { parseInput } from '../../core/validation.js';
 import type { Caller } from '../auth/tokens.service.js';
+import { updatePins } from '../geocoding/pinUpdates.js';
 import { deleteJobFiles } from '../media/mediaFiles.js';
 import { type OrganizationWrite, writeOrganization } from '../organizations/access.service.js';
 import { applyOperation } from './applyOperation.js';
@@ -81,6 +82,7 @@ async function updateWorkingSet<Output>(
   const current = copyWorkingSet(stored);
   const output = applyChanges(current);
   const { deletedJobIds } = await saveWorkingSet(write, stored, current);
+  await updatePins(write, stored, current);
   return { output, current, deletedJobIds };
 }
 

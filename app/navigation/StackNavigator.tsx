@@ -18,6 +18,11 @@ export function StackNavigator() {
       {hasActiveOrganization && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          {/* Job work */}
+          {/* Photos */}
+          {/* Booking and customers */}
+          {/* Workload and data */}
+          {/* Organization settings */}
         </Stack.Group>
       )}
       {/* These routes work with or without an active organization. */}

@@ -3,13 +3,32 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Jobs: undefined;
-  Map: undefined;
+  Map: { jobId: string } | undefined;
   History: undefined;
   Settings: undefined;
 };
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  JobDetail: { jobId: string };
+  Checklist: { jobId: string };
+
+  JobEditor: { jobId?: string; customerId?: string } | undefined;
+
+  PhotoCapture: { jobId: string };
+
+  Customers: undefined;
+  CustomerDetail: { customerId: string };
+
+  Templates: undefined;
+
+  Workload: undefined;
+
+  CustomerImport: undefined;
+  DataExport: undefined;
+
+  SyncStatus: undefined;
 
   OrganizationPicker: undefined;
   CreateOrganization: undefined;

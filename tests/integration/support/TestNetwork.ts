@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { setImmediate } from 'node:timers/promises';
 
 import axios, { type AxiosAdapter, type AxiosResponse, CanceledError, type InternalAxiosRequestConfig } from 'axios';
@@ -92,6 +93,8 @@ export class TestNetwork {
       ...config,
       baseURL: this.backendUrl,
       headers: config.headers.concat(),
+      // A reused socket that the backend has just closed would add a fault that the test did not inject.
+      httpAgent: new Agent({ keepAlive: false }),
       proxy: false,
       signal: isLongPoll ? config.signal : undefined,
     });

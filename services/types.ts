@@ -1,4 +1,5 @@
 import type { CoreServices } from './coreServices';
+import type { DateTimePickerComponent } from './dateTimePicker';
 
 export interface DialogButton<Value> {
   label: string;
@@ -44,6 +45,7 @@ export interface LinkService {
 
 /** Everything that the entry point hands to the root component. */
 export interface Services extends CoreServices {
+  DateTimePicker: DateTimePickerComponent;
   dialogs: DialogService;
   links: LinkService;
   signIn: SignInService;

@@ -9,6 +9,7 @@ import { createSignInService } from '../../services/native/signIn';
 import { systemClock } from '../../services/systemClock';
 import type { Services } from '../../services/types';
 import { credentials } from './credentials';
+import { DateTimePicker } from './DateTimePicker';
 import { dialogs } from './dialogs';
 import { network } from './network';
 import { openUrl } from './openUrl';
@@ -24,6 +25,7 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     clock: systemClock,
     createId: randomUUID,
     credentials,
+    DateTimePicker,
     dialogs,
     links: createLinkService(openUrl),
     network,

@@ -6,6 +6,7 @@ import { systemClock } from '../systemClock';
 import type { Services } from '../types';
 import { appState } from './appState';
 import { credentials } from './credentials';
+import { DateTimePicker } from './DateTimePicker';
 import { dialogs } from './dialogs';
 import { createLinkService } from './links';
 import { createNetworkService } from './network';
@@ -25,6 +26,7 @@ export function createNativeServices(apiUrl: string): Services {
     clock: systemClock,
     createId: randomUUID,
     credentials,
+    DateTimePicker,
     dialogs,
     links: createLinkService(openURL),
     network: createNetworkService(apiUrl, appState),

@@ -7,6 +7,7 @@ import { createCoreServices } from './coreServices';
 export function createAppServices(httpAdapter: AxiosAdapter) {
   return {
     ...createCoreServices({ httpAdapter }),
+    DateTimePicker: jest.fn().mockReturnValue(null),
     dialogs: { showDialog: jest.fn().mockResolvedValue(null) },
     links: { openDialer: jest.fn().mockResolvedValue(true), openDirections: jest.fn().mockResolvedValue(true) },
     signIn: { requestAuthorization: jest.fn().mockResolvedValue({ code: 'code', codeVerifier: 'verifier' }) },

@@ -63,3 +63,8 @@ export const selectOrganizations = createSelector(
   [(state: RootState) => state.account.organizations],
   (organizations) => Object.values(organizations).sort((first, second) => compareText(first.name, second.name)),
 );
+
+export const selectTemplates = createSelector(
+  [(state: RootState) => selectWorkspace(state)?.templates],
+  (templates = []) => [...templates].sort((first, second) => compareText(first.name, second.name)),
+);

@@ -1,4 +1,6 @@
 import type { CoreServices } from './coreServices';
+import type { LocationService } from './location';
+import type { MapService } from './map';
 import type { DateTimePickerComponent } from './dateTimePicker';
 
 export interface DialogButton<Value> {
@@ -48,5 +50,7 @@ export interface Services extends CoreServices {
   DateTimePicker: DateTimePickerComponent;
   dialogs: DialogService;
   links: LinkService;
+  location: LocationService;
+  map: MapService;
   signIn: SignInService;
 }

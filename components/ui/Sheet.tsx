@@ -18,6 +18,8 @@ const ANIMATION_CONFIG = { duration: motion.durationMs };
 export const InsideSheetContext = createContext(false);
 
 interface SheetProps extends SheetHeaderProps {
+  /** False for content that takes drags itself, such as a map. The handle still drags the sheet. */
+  isContentDraggable?: boolean;
   children: ReactNode;
 }
 
@@ -54,7 +56,7 @@ function Handle() {
  * `useNavigation().navigate`, but not the screen's route or contexts. Props cross the portal one render late, which
  * moves the caret of a controlled input, so the component that holds the typed text belongs inside the Sheet.
  */
-export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
+export function Sheet({ title, subtitle, isContentDraggable = true, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -97,6 +99,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      enableContentPanningGesture={isContentDraggable}
       topInset={insets.top + spacing.lg}
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"

@@ -11,6 +11,8 @@ import type { Services } from '../../services/types';
 import { credentials } from './credentials';
 import { DateTimePicker } from './DateTimePicker';
 import { dialogs } from './dialogs';
+import { browserLocation } from './location';
+import { PreviewMapView } from './map/PreviewMapView';
 import { network } from './network';
 import { openUrl } from './openUrl';
 import { photoFiles } from './photoFiles';
@@ -28,6 +30,8 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     DateTimePicker,
     dialogs,
     links: createLinkService(openUrl),
+    location: browserLocation,
+    map: { MapView: PreviewMapView },
     network,
     photoFiles,
     signIn: createSignInService(apiUrl, location.origin),

@@ -9,6 +9,8 @@ import { credentials } from './credentials';
 import { DateTimePicker } from './DateTimePicker';
 import { dialogs } from './dialogs';
 import { createLinkService } from './links';
+import { location } from './location';
+import { createMapService } from './map';
 import { createNetworkService } from './network';
 import { photoFiles } from './photoFiles';
 import { push } from './push';
@@ -29,6 +31,8 @@ export function createNativeServices(apiUrl: string): Services {
     DateTimePicker,
     dialogs,
     links: createLinkService(openURL),
+    location,
+    map: createMapService(),
     network: createNetworkService(apiUrl, appState),
     photoFiles,
     push,

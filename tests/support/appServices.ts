@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import type { Services } from '../../services/types';
 import { createCoreServices } from './coreServices';
+import { FakeMapView, USER_COORDINATES } from './fakeMap';
 
 /** Returns every service of the app, in memory or as a Jest mock. By default the user cancels each dialog. */
 export function createAppServices(httpAdapter: AxiosAdapter) {
@@ -10,6 +11,14 @@ export function createAppServices(httpAdapter: AxiosAdapter) {
     DateTimePicker: jest.fn().mockReturnValue(null),
     dialogs: { showDialog: jest.fn().mockResolvedValue(null) },
     links: { openDialer: jest.fn().mockResolvedValue(true), openDirections: jest.fn().mockResolvedValue(true) },
+    location: {
+      requestPermission: jest.fn().mockResolvedValue(true),
+      hasPermission: jest.fn().mockResolvedValue(true),
+      getPosition: jest.fn().mockResolvedValue({ coordinates: USER_COORDINATES, isApproximate: false }),
+      watchPosition: jest.fn().mockReturnValue(() => {}),
+      openSettings: jest.fn(),
+    },
+    map: { MapView: FakeMapView } as Services['map'],
     signIn: { requestAuthorization: jest.fn().mockResolvedValue({ code: 'code', codeVerifier: 'verifier' }) },
   } satisfies Services;
 }

@@ -7,6 +7,7 @@ const sharedColors = {
   headerField: '#0f172a59',
   headerButton: '#ffffff29',
   headerDecoration: '#ffffff12',
+  userLocation: '#3b82f6',
   backdrop: '#020617b3',
   transparent: '#00000000',
 };
@@ -30,6 +31,10 @@ const darkColors = {
   success: '#34d399',
   neutral: '#cbd5e1',
   danger: '#fca5a5',
+  mapLand: '#111b31',
+  mapWater: '#020617',
+  mapPark: '#102a32',
+  mapRoad: '#26344d',
 };
 
 const lightColors: typeof darkColors = {
@@ -51,6 +56,10 @@ const lightColors: typeof darkColors = {
   success: '#065f46',
   neutral: '#475569',
   danger: '#b91c1c',
+  mapLand: '#e6ecf3',
+  mapWater: '#b9dcf0',
+  mapPark: '#cfe8d8',
+  mapRoad: '#ffffff',
 };
 
 const sharedGradients = {

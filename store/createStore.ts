@@ -8,6 +8,7 @@ import { accountSlice } from './slices/account';
 import { cachesSlice } from './slices/caches';
 import { connectionSlice } from './slices/connection';
 import { draftsSlice } from './slices/drafts';
+import { filtersSlice } from './slices/filters';
 import { outboxSlice } from './slices/outbox';
 import { preferencesSlice } from './slices/preferences';
 
@@ -18,6 +19,7 @@ const rootReducer = combineSlices(
   cachesSlice,
   connectionSlice,
   draftsSlice,
+  filtersSlice,
   outboxSlice,
   preferencesSlice,
   serverApi,

@@ -33,6 +33,11 @@ export const selectCustomers = (state: RootState) => selectWorkspace(state)?.cus
 export const selectJob = (state: RootState, jobId: string) => selectJobs(state)?.get(jobId);
 export const selectCustomer = (state: RootState, customerId: string) => selectCustomers(state)?.get(customerId);
 
+export const selectOpenJobs = createSelector(
+  [selectJobs],
+  (jobs) => jobs?.getAll().filter(({ completedAt }) => completedAt === null) ?? [],
+);
+
 const selectMembers = (state: RootState) => selectActiveCache(state)?.members;
 
 export const selectActiveMembers = createSelector([selectMembers], (members = []) =>

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
+import { JobSheetHost } from '../../components/jobs/JobSheetHost';
 import { useTheme } from '../../components/ui/theme';
 import { StackNavigator } from './StackNavigator';
 
@@ -15,9 +15,9 @@ export function NavigationRoot() {
   // Sheets render at their provider, so every context that they need must be above it.
   return (
     <NavigationContainer theme={navigationTheme}>
-      <BottomSheetModalProvider>
+      <JobSheetHost>
         <StackNavigator />
-      </BottomSheetModalProvider>
+      </JobSheetHost>
     </NavigationContainer>
   );
 }

@@ -1,0 +1,81 @@
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getNextStatuses, isFinishedStatus, STATUS_LABELS } from '../../domain/status';
+import type { Job, JobStatus } from '../../domain/types';
+import { useChangeStatus } from '../../hooks/useChangeStatus';
+import { useAppSelector, useJob } from '../../hooks/useStore';
+import { selectRole } from '../../store/selectors';
+import { Banner } from '../ui/Banner';
+import { OptionRow } from '../ui/OptionRow';
+import { Sheet } from '../ui/Sheet';
+import { spacing, STATUS_APPEARANCE } from '../ui/theme';
+import { JobSheetSubtitle } from './JobSheetSubtitle';
+
+const STATUS_DESCRIPTIONS: Partial<Record<JobStatus, string>> = {
+  collected: 'The workshop has the bike',
+  in_progress: 'Work is under way',
+  awaiting_parts: 'Paused until parts arrive',
+  ready: 'Work is finished',
+  delivered: 'Back with the customer',
+  cancelled: 'Moves the job to History',
+};
+
+interface StatusOptionsProps {
+  currentStatus: JobStatus;
+  onSelect: (status: JobStatus) => void;
+}
+
+function StatusOptions({ currentStatus, onSelect }: StatusOptionsProps) {
+  const statuses = getNextStatuses(currentStatus, useAppSelector(selectRole));
+  if (statuses.length === 0)
+    return <Banner variant="info" message="This job is finished. Only a manager can reopen it." />;
+
+  return statuses.map((status) => (
+    <OptionRow
+      key={status}
+      title={STATUS_LABELS[status]}
+      description={isFinishedStatus(currentStatus) ? 'Reopens the job' : STATUS_DESCRIPTIONS[status]}
+      {...STATUS_APPEARANCE[status]}
+      onPress={() => onSelect(status)}
+      style={status === 'cancelled' && styles.cancelledOption}
+    />
+  ));
+}
+
+interface StatusSheetProps {
+  jobId: string;
+  onClose: () => void;
+}
+
+export function StatusSheet({ jobId, onClose }: StatusSheetProps) {
+  const changeStatus = useChangeStatus();
+  const storedJob = useJob(jobId);
+  // The sheet keeps showing the job as it was when pressed, so that its options do not change while it closes.
+  const [pressedJob, setPressedJob] = useState<Job>();
+  const isSavingRef = useRef(false);
+  const job = pressedJob ?? storedJob;
+
+  async function saveStatus(status: JobStatus) {
+    if (!job || isSavingRef.current) return;
+    isSavingRef.current = true;
+    setPressedJob(job);
+    if (await changeStatus(job, status)) return onClose();
+    isSavingRef.current = false;
+    setPressedJob(undefined);
+  }
+
+  return (
+    <Sheet title="Change status" subtitle={job && <JobSheetSubtitle job={job} />} onClose={onClose}>
+      {job ? (
+        <StatusOptions currentStatus={job.status} onSelect={saveStatus} />
+      ) : (
+        <Banner variant="warning" message="This job was deleted, so its status cannot change." />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  cancelledOption: { marginTop: spacing.sm },
+});

@@ -1,3 +1,6 @@
+import { memoize } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+
 import { getBaseNameKey, getNameKey, getNumberKey, getPostcodeKey, getUnitKey } from '../geocoding/normalization.js';
 import type { PointRecord, PostcodeRecord } from './addressRecords.js';
 import type { FileFormat } from './fileFormats.js';
@@ -58,13 +61,42 @@ export const STAGING_PLANS: Record<FileFormat['recordType'], StagingPlan> = {
   postcodes: POSTCODE_PLAN,
 };
 
+const KEY_CACHE_SIZE = 50_000;
+
+/** Names and numbers repeat from row to row, and normalization is the most expensive step of reading a file. */
+const cacheKeys = (getKey: (text: string) => string) =>
+  memoize(getKey, { cache: new LRUCache<string, string>({ max: KEY_CACHE_SIZE }) });
+
+const getCachedNameKey = cacheKeys(getNameKey);
+const getCachedBaseNameKey = cacheKeys(getBaseNameKey);
+const getCachedPostcodeKey = cacheKeys(getPostcodeKey);
+const getCachedNumberKey = cacheKeys(getNumberKey);
+const getCachedUnitKey = cacheKeys(getUnitKey);
+
 /** Returns the values in the order of the plan's `columnDefinitions`. */
 export function toStagingRow(record: PointRecord | PostcodeRecord): (string | number)[] {
   const { city, postcode, lat, lng } = record;
   if ('countryCode' in record) return [getPostcodeKey(postcode), record.countryCode, city, postcode, lat, lng];
 
   const { street, region, number, unit } = record;
-  const nameKey = getNameKey(street);
-  const streetKeys = [nameKey, getBaseNameKey(nameKey), getNameKey(city), getNameKey(region), getPostcodeKey(postcode)];
-  return [street, city, region, postcode, ...streetKeys, number, getNumberKey(number), getUnitKey(unit), lat, lng];
+  const nameKey = getCachedNameKey(street);
+  const streetKeys = [
+    nameKey,
+    getCachedBaseNameKey(nameKey),
+    getCachedNameKey(city),
+    getCachedNameKey(region),
+    getCachedPostcodeKey(postcode),
+  ];
+  return [
+    street,
+    city,
+    region,
+    postcode,
+    ...streetKeys,
+    number,
+    getCachedNumberKey(number),
+    getCachedUnitKey(unit),
+    lat,
+    lng,
+  ];
 }

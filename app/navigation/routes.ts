@@ -17,6 +17,8 @@ export type StackParamList = {
   JobEditor: { jobId?: string; customerId?: string } | undefined;
 
   PhotoCapture: { jobId: string };
+  PhotoGrid: { jobId: string };
+  PhotoViewer: { jobId: string; mediaId: string };
 
   Customers: undefined;
   CustomerDetail: { customerId: string };

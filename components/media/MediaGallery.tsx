@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { listNewestFirst } from '../../domain/photos';
+import { formatCount } from '../../domain/text';
+import type { Job } from '../../domain/types';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Text } from '../ui/Text';
+import { spacing } from '../ui/theme';
+import { MediaTile } from './MediaTile';
+
+/** Whole rows that hold the photos of one capture. The rest are in a virtualized list on their own screen. */
+const MAX_TILE_COUNT = 12;
+
+interface MediaGalleryProps {
+  job: Job;
+}
+
+export function MediaGallery({ job }: MediaGalleryProps) {
+  const navigation = useNavigation();
+  const photoCount = job.media.length;
+
+  return (
+    <>
+      <SectionLabel title="Photos" detail={photoCount > 0 ? formatCount(photoCount, 'photo') : undefined} />
+      <Card isPadded={false} style={styles.card}>
+        {photoCount === 0 ? (
+          <View style={styles.empty}>
+            <IconTile icon="images" size={44} />
+            <View style={styles.emptyLabels}>
+              <Text weight="semibold">No photos yet</Text>
+              <Text variant="detail" color="textSecondary">
+                Record the bike before and after the work.
+              </Text>
+            </View>
+          </View>
+        ) : (
+          <View style={styles.grid}>
+            {listNewestFirst(job.media)
+              .slice(0, MAX_TILE_COUNT)
+              .map((media, index) => (
+                <MediaTile key={media.id} media={media} index={index} />
+              ))}
+          </View>
+        )}
+        <View style={styles.actions}>
+          <Button
+            label="Add photos"
+            icon="camera-outline"
+            variant="plain"
+            size="small"
+            style={styles.action}
+            onPress={() => navigation.navigate('PhotoCapture', { jobId: job.id })}
+          />
+          {photoCount > MAX_TILE_COUNT && (
+            <Button
+              label={`Show all ${photoCount}`}
+              icon="grid-outline"
+              variant="plain"
+              size="small"
+              style={styles.action}
+              onPress={() => navigation.navigate('PhotoGrid', { jobId: job.id })}
+            />
+          )}
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm, paddingBottom: spacing.xs },
+  empty: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
+  emptyLabels: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  actions: { flexDirection: 'row' },
+  action: { flex: 1 },
+});

@@ -35,6 +35,7 @@ export function useJobHistory(filter: HistoryFilter, pageSize: number): JobHisto
 
   const search = removeInvalidCharacters(filter.search ?? '').trim();
   const debouncedSearch = useDebouncedValue(search, SEARCH_DEBOUNCE_MS);
+  const isDebouncing = search !== debouncedSearch;
   const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = useListHistoryInfiniteQuery(
     workspace ? { ...filter, search: debouncedSearch, orgId: workspace.organization.id, limit: pageSize } : skipToken,
   );
@@ -57,12 +58,12 @@ export function useJobHistory(filter: HistoryFilter, pageSize: number): JobHisto
     [workspace, pages, filter],
   );
   const jobs = useMemo(() => matchingJobs.slice(0, pageCount * pageSize), [matchingJobs, pageCount, pageSize]);
-  const hasMore = matchingJobs.length > jobs.length || hasNextPage;
+  const hasMore = matchingJobs.length > jobs.length || (hasNextPage && !isDebouncing);
 
   function loadMore() {
     // Counting full pages makes a repeated call harmless while a page is on its way.
     if (hasMore) setPaging({ filter, pageCount: Math.max(Math.floor(jobs.length / pageSize), pages?.length ?? 0) + 1 });
   }
 
-  return { jobs, hasMore, isLoading: isFetching || search !== debouncedSearch, errorCode, loadMore, retryRequest };
+  return { jobs, hasMore, isLoading: isFetching || isDebouncing, errorCode, loadMore, retryRequest };
 }

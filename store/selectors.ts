@@ -38,7 +38,7 @@ export const selectOpenJobs = createSelector(
   (jobs) => jobs?.getAll().filter(({ completedAt }) => completedAt === null) ?? [],
 );
 
-const selectMembers = (state: RootState) => selectActiveCache(state)?.members;
+export const selectMembers = (state: RootState) => selectActiveCache(state)?.members;
 
 export const selectActiveMembers = createSelector([selectMembers], (members = []) =>
   members.filter(({ active }) => active),

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { setStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -11,7 +11,7 @@ import { createRequiredTextSchema } from '../../domain/fieldSchemas';
 import type { NoteKind } from '../../domain/types';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useAppDispatch, useAppSelector, useJob } from '../../hooks/useStore';
-import { removeNoteDraft, saveNoteDraft } from '../../store/slices/drafts';
+import { type NoteDraft, removeNoteDraft, saveNoteDraft } from '../../store/slices/drafts';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -35,6 +35,8 @@ const KIND_TEXTS: Record<NoteKind, { placeholder: string; hint: string }> = {
   },
 };
 
+const EMPTY_DRAFT: NoteDraft = { kind: 'internal', body: '' };
+
 const formSchema = z.object({
   kind: z.enum(['internal', 'customer']),
   body: createRequiredTextSchema(LIMITS.MAX_NOTE_LENGTH, 'Write the note first.'),
@@ -47,14 +49,13 @@ interface NoteComposerProps {
 
 function NoteForm({ jobId, onClose }: NoteComposerProps) {
   const { createId } = useServices();
-  const [noteId] = useState(createId);
   const dispatch = useAppDispatch();
   const saveChanges = useSaveChanges();
   const isJobDeleted = useJob(jobId) === undefined;
   const draft = useAppSelector((state) => state.drafts.notesByJobId[jobId]);
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: draft ?? { kind: 'internal', body: '' },
+    defaultValues: draft ?? EMPTY_DRAFT,
   });
   const [kind, body] = useWatch({ control, name: ['kind', 'body'] });
   const characterCount = body.trim().length;
@@ -64,7 +65,7 @@ function NoteForm({ jobId, onClose }: NoteComposerProps) {
   }, [dispatch, jobId, kind, body]);
 
   const saveNote = handleSubmit(async (values) => {
-    const entries = await saveChanges([{ op: 'note.create', payload: { jobId, noteId, ...values } }]);
+    const entries = await saveChanges([{ op: 'note.create', payload: { jobId, noteId: createId(), ...values } }]);
     if (!entries) return;
     dispatch(removeNoteDraft(jobId));
     showToast({ variant: 'success', message: 'Note saved', detail: entries[0]?.subject });

@@ -13,14 +13,17 @@ interface EmptyStateProps {
   title: string;
   /** The reason, and what to do next. */
   message: string;
+  /** Uses the small illustration of short windows in every window. */
+  isCompact?: boolean;
   /** Buttons for the next step. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, isCompact = false, children }: EmptyStateProps) {
   const { gradients } = useTheme();
   const styles = useStyles();
-  const diameter = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 64 : 128;
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const diameter = isCompact || isShortWindow ? 64 : 128;
 
   return (
     <View style={styles.container}>

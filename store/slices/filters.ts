@@ -1,10 +1,17 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { HistoryPeriod } from '../../domain/historyPeriod';
 import { type DateRange, type JobFilters, UNASSIGNED } from '../../domain/jobFilters';
 import type { Scope } from '../../domain/types';
 import type { RootState } from '../createStore';
 import { selectActiveMembers, selectIsManager, selectUserId, selectWorkspace } from '../selectors';
 import { activateOrganization } from './account';
+
+interface HistoryFilters {
+  search: string;
+  period: HistoryPeriod;
+  mechanicIds: string[];
+}
 
 interface FiltersState {
   range: DateRange;
@@ -12,11 +19,17 @@ interface FiltersState {
   scope: Scope | null;
   /** Null selects the user for a mechanic, and everyone for a manager. */
   mechanicIds: string[] | null;
+  history: HistoryFilters;
 }
 
-const initialState: FiltersState = { range: 'today', scope: null, mechanicIds: null };
+const initialState: FiltersState = {
+  range: 'today',
+  scope: null,
+  mechanicIds: null,
+  history: { search: '', period: 'anyTime', mechanicIds: [] },
+};
 
-/** The filters that the Jobs and Map tabs share. */
+/** The filters that the Jobs and Map tabs share, and those of the History tab. */
 export const filtersSlice = createSlice({
   name: 'filters',
   initialState,
@@ -30,13 +43,20 @@ export const filtersSlice = createSlice({
     setMechanicIds(state, { payload }: PayloadAction<string[]>) {
       state.mechanicIds = payload;
     },
+    updateHistoryFilters(state, { payload }: PayloadAction<Partial<HistoryFilters>>) {
+      Object.assign(state.history, payload);
+    },
+    /** Clears the History tab's other filters. */
+    searchAllHistory(state, { payload: search }: PayloadAction<string>) {
+      state.history = { ...initialState.history, search };
+    },
   },
   extraReducers(builder) {
     builder.addCase(activateOrganization, () => initialState);
   },
 });
 
-export const { setRange, setScope, setMechanicIds } = filtersSlice.actions;
+export const { setRange, setScope, setMechanicIds, updateHistoryFilters, searchAllHistory } = filtersSlice.actions;
 
 /** Leaves out a removed member, who has no chip to deselect. */
 const selectMechanicIds = createSelector(

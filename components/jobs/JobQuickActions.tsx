@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Job } from '../../domain/types';
+import { useJobActions } from '../../hooks/useJobActions';
+import { Icon, type IconName } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+import { maxFontScales, sizes } from '../ui/theme';
+
+/** Seven labels fit one row of a 360-point window up to this system text size. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1;
+
+interface QuickActionProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+function QuickAction({ label, icon, onPress }: QuickActionProps) {
+  const hasTwoRows = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  return (
+    <Pressable aria-label={label} onPress={onPress} style={[styles.action, hasTwoRows && styles.quarterWidth]}>
+      <Icon name={icon} color="primary" />
+      <Text variant="actionLabel" color="textSecondary" maxFontSizeMultiplier={maxFontScales.compact}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface JobQuickActionsProps {
+  job: Job;
+  phone: string | undefined;
+}
+
+export function JobQuickActions({ job, phone }: JobQuickActionsProps) {
+  const { navigate } = useNavigation();
+  const { openNoteComposer, openStatusSheet, callCustomer, openDirections } = useJobActions();
+  const jobId = job.id;
+  const hasDestination = job.address !== '' || job.lat !== null;
+
+  return (
+    <View style={styles.row}>
+      <QuickAction label="Note" icon="create-outline" onPress={() => openNoteComposer(jobId)} />
+      <QuickAction label="Photo" icon="camera-outline" onPress={() => navigate('PhotoCapture', { jobId })} />
+      <QuickAction label="Status" icon="swap-horizontal" onPress={() => openStatusSheet(jobId)} />
+      <QuickAction label="Checklist" icon="checkbox-outline" onPress={() => navigate('Checklist', { jobId })} />
+      {phone ? <QuickAction label="Call" icon="call-outline" onPress={() => callCustomer(phone)} /> : null}
+      {hasDestination && <QuickAction label="Directions" icon="navigate-outline" onPress={() => openDirections(job)} />}
+      <QuickAction
+        label="Map"
+        icon="map-outline"
+        onPress={() => navigate('Tabs', { screen: 'Map', params: { jobId } })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  action: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.quickAction,
+  },
+  quarterWidth: { flexBasis: '25%' },
+});

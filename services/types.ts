@@ -43,6 +43,7 @@ export interface Destination {
 export interface LinkService {
   openDialer(phone: string): Promise<boolean>;
   openDirections(destination: Destination): Promise<boolean>;
+  openEmail(recipient: string): Promise<boolean>;
 }
 
 /** Everything that the entry point hands to the root component. */

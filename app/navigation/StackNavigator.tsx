@@ -5,6 +5,10 @@ import { selectActiveOrgId } from '../../store/selectors';
 import { AcceptInviteScreen } from '../auth/AcceptInviteScreen';
 import { CreateOrganizationScreen } from '../auth/CreateOrganizationScreen';
 import { OrganizationPickerScreen } from '../auth/OrganizationPickerScreen';
+import { CustomerDetailScreen } from '../customers/CustomerDetailScreen';
+import { CustomerEditorScreen } from '../customers/CustomerEditorScreen';
+import { CustomersScreen } from '../customers/CustomersScreen';
+import { JobEditorScreen } from '../jobs/JobEditorScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -21,6 +25,10 @@ export function StackNavigator() {
           {/* Job work */}
           {/* Photos */}
           {/* Booking and customers */}
+          <Stack.Screen name="JobEditor" component={JobEditorScreen} />
+          <Stack.Screen name="Customers" component={CustomersScreen} />
+          <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+          <Stack.Screen name="CustomerEditor" component={CustomerEditorScreen} />
           {/* Workload and data */}
           {/* Organization settings */}
         </Stack.Group>

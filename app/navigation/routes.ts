@@ -22,6 +22,7 @@ export type StackParamList = {
 
   Customers: undefined;
   CustomerDetail: { customerId: string };
+  CustomerEditor: { customerId: string } | undefined;
 
   Templates: undefined;
 

@@ -5,6 +5,9 @@ import { createNameSchema, createTextSchema, emailSchema, phoneSchema } from '..
 import type { ChangeOf } from '../outbox/entries';
 import type { Customer } from '../types';
 
+export const DELETED_CUSTOMER_MESSAGE = 'Someone deleted this customer. Saving adds them again.';
+export const CUSTOMER_LIMIT_MESSAGE = `The limit of ${LIMITS.MAX_CUSTOMERS.toLocaleString()} customers is reached. Use an existing customer, or delete one first.`;
+
 const pinnedAddressSchema = z.object({ address: z.string(), lat: z.number().nullable(), lng: z.number().nullable() });
 
 /** An address with its pin. Null coordinates mean that it is saved without one. */

@@ -4,9 +4,8 @@ import { LIMITS } from '../../constants/rules.generated';
 import { formatDateTime } from '../dateFormat';
 import { createTextSchema } from '../fieldSchemas';
 import type { Customer, Job } from '../types';
+import type { Workspace } from '../workspace';
 import { customerFormSchema, getContactInput, pickPinnedAddress } from './customerForm';
-
-export const SERVICE_ITEM_LIMIT_MESSAGE = `A job holds up to ${LIMITS.MAX_SERVICE_ITEMS_PER_JOB} service items.`;
 
 /** `savedId` is null for an item that was added in this form. Such an item may be blank, and is then dropped. */
 const serviceItemSchema = z
@@ -58,7 +57,7 @@ export function getCustomerPrefill(customer: Customer, jobs: readonly Job[]) {
   };
 }
 
-export function getJobFormInput(job: Job, customer: Customer | undefined): JobFormInput {
+function getJobFormInput(job: Job, customer: Customer | undefined): JobFormInput {
   const { customerId, bike, address, collectionAt, dropoffAt, assignedMechanicId, requirements } = job;
   return {
     customerId,
@@ -72,6 +71,19 @@ export function getJobFormInput(job: Job, customer: Customer | undefined): JobFo
     serviceItems: job.serviceItems.map(({ id, title }) => ({ savedId: id, title })),
     requirements,
   };
+}
+
+/** Returns the form for editing `jobId`, for a new job of `customerId`, or an empty one. */
+export function getInitialJobForm(
+  workspace: Workspace | undefined,
+  { jobId, customerId }: { jobId?: string; customerId?: string },
+): { baseJob?: Job; input: JobFormInput } {
+  const baseJob = jobId ? workspace?.jobs.get(jobId) : undefined;
+  if (baseJob) return { baseJob, input: getJobFormInput(baseJob, workspace?.customers.get(baseJob.customerId)) };
+
+  const customer = customerId ? workspace?.customers.get(customerId) : undefined;
+  if (!workspace || !customer) return { input: EMPTY_JOB_FORM };
+  return { input: { ...EMPTY_JOB_FORM, ...getCustomerPrefill(customer, workspace.jobs.getAll()) } };
 }
 
 /** Tells the user where a new job is listed, since the current filters can hide it. */

@@ -35,5 +35,6 @@ export function createLinkService(openUrl: (url: string) => Promise<unknown>): L
       return url !== null && tryOpenUrl(url);
     },
     openDirections: (destination) => tryOpenUrl(buildDirectionsUrl(destination)),
+    openEmail: (recipient) => tryOpenUrl(`mailto:${recipient.split('@').map(encodeURIComponent).join('@')}`),
   };
 }

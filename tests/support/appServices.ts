@@ -10,7 +10,11 @@ export function createAppServices(httpAdapter: AxiosAdapter) {
     ...createCoreServices({ httpAdapter }),
     DateTimePicker: jest.fn().mockReturnValue(null),
     dialogs: { showDialog: jest.fn().mockResolvedValue(null) },
-    links: { openDialer: jest.fn().mockResolvedValue(true), openDirections: jest.fn().mockResolvedValue(true) },
+    links: {
+      openDialer: jest.fn().mockResolvedValue(true),
+      openDirections: jest.fn().mockResolvedValue(true),
+      openEmail: jest.fn().mockResolvedValue(true),
+    },
     location: {
       requestPermission: jest.fn().mockResolvedValue(true),
       hasPermission: jest.fn().mockResolvedValue(true),

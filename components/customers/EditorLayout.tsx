@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CUSTOMER_LIMIT_MESSAGE, type CustomerFormValues } from '../../domain/booking/customerForm';
+import { type SaveHandler, useEditorSubmit } from '../../hooks/useEditorSubmit';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsCustomerLimitReached } from '../../store/customerSelectors';
+import { selectIsManager } from '../../store/selectors';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ScrollScreen } from '../ui/ScrollScreen';
+import { spacing } from '../ui/theme';
+
+interface EditorLayoutProps<Values> {
+  title: string;
+  eyebrow?: string;
+  /** Stays below the header while the form scrolls. */
+  warning?: string;
+  saveLabel: string;
+  createsCustomer: boolean;
+  onSave: SaveHandler<Values>;
+  children: ReactNode;
+}
+
+/** The screen around a job or customer form. It belongs inside that form's FormProvider. */
+export function EditorLayout<Values extends CustomerFormValues>(props: EditorLayoutProps<Values>) {
+  const { title, eyebrow, warning, saveLabel, createsCustomer, onSave, children } = props;
+  const navigation = useNavigation();
+  const { submitForm, isSubmitting, pinPicker } = useEditorSubmit(onSave);
+  const disabledReason = useAppSelector((state) => {
+    if (!selectIsManager(state)) return 'You are no longer a manager, so you cannot save this.';
+    return createsCustomer && selectIsCustomerLimitReached(state) ? CUSTOMER_LIMIT_MESSAGE : undefined;
+  });
+  const message = disabledReason ?? warning;
+
+  return (
+    <>
+      <ScrollScreen
+        header={
+          <>
+            <ScreenHeader title={title} eyebrow={eyebrow} onBack={navigation.goBack} />
+            {message ? (
+              <View style={styles.banner}>
+                <Banner variant="warning" message={message} />
+              </View>
+            ) : null}
+          </>
+        }
+        actionBar={
+          <Button
+            label={saveLabel}
+            icon="checkmark"
+            disabled={disabledReason !== undefined}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        }
+      >
+        <View style={[styles.form, isSubmitting && styles.locked]}>{children}</View>
+      </ScrollScreen>
+      {pinPicker}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: spacing.md, paddingBottom: spacing.xs },
+  form: { gap: spacing.md },
+  // Text that is typed while the address is geocoded would not be saved.
+  locked: { pointerEvents: 'none', opacity: 0.6 },
+});

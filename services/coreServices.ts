@@ -66,6 +66,11 @@ export interface PhotoFiles {
   clearImageCache(): Promise<void>;
 }
 
+/** The device's copies of imported and exported files. */
+export interface DocumentCache {
+  clear(): Promise<void>;
+}
+
 /** The services that the store and sync need. None of them involves React. */
 export interface CoreServices {
   apiUrl: string;
@@ -77,6 +82,7 @@ export interface CoreServices {
   push: PushService;
   clock: Clock;
   photoFiles: PhotoFiles;
+  documentCache: DocumentCache;
   /** Returns a lower-case random UUID. */
   createId(): string;
 }

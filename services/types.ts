@@ -1,7 +1,9 @@
 import type { CoreServices } from './coreServices';
+import type { DateTimePickerComponent } from './dateTimePicker';
+import type { DocumentService } from './documents';
 import type { LocationService } from './location';
 import type { MapService } from './map';
-import type { DateTimePickerComponent } from './dateTimePicker';
+import type { ShareService } from './sharing';
 
 export interface DialogButton<Value> {
   label: string;
@@ -50,8 +52,10 @@ export interface LinkService {
 export interface Services extends CoreServices {
   DateTimePicker: DateTimePickerComponent;
   dialogs: DialogService;
+  documents: DocumentService;
   links: LinkService;
   location: LocationService;
   map: MapService;
+  sharing: ShareService;
   signIn: SignInService;
 }

@@ -11,11 +11,13 @@ import type { Services } from '../../services/types';
 import { credentials } from './credentials';
 import { DateTimePicker } from './DateTimePicker';
 import { dialogs } from './dialogs';
+import { documentCache, documents } from './documents';
 import { browserLocation } from './location';
 import { PreviewMapView } from './map/PreviewMapView';
 import { network } from './network';
 import { openUrl } from './openUrl';
 import { photoFiles } from './photoFiles';
+import { sharing } from './sharing';
 import { storage } from './storage';
 
 /** Keeps each native adapter that works in a browser: AppState follows page visibility, and sign-in opens a popup. */
@@ -29,11 +31,14 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     credentials,
     DateTimePicker,
     dialogs,
+    documentCache,
+    documents,
     links: createLinkService(openUrl),
     location: browserLocation,
     map: { MapView: PreviewMapView },
     network,
     photoFiles,
+    sharing,
     signIn: createSignInService(apiUrl, location.origin),
     storage,
   };

@@ -8,12 +8,15 @@ import { appState } from './appState';
 import { credentials } from './credentials';
 import { DateTimePicker } from './DateTimePicker';
 import { dialogs } from './dialogs';
+import { documentCache } from './documentCache';
+import { documents } from './documents';
 import { createLinkService } from './links';
 import { location } from './location';
 import { createMapService } from './map';
 import { createNetworkService } from './network';
 import { photoFiles } from './photoFiles';
 import { push } from './push';
+import { sharing } from './sharing';
 import { createSignInService } from './signIn';
 
 /** The backend's AUTH_REDIRECT_URIS must list this URI. */
@@ -30,12 +33,15 @@ export function createNativeServices(apiUrl: string): Services {
     credentials,
     DateTimePicker,
     dialogs,
+    documentCache,
+    documents,
     links: createLinkService(openURL),
     location,
     map: createMapService(),
     network: createNetworkService(apiUrl, appState),
     photoFiles,
     push,
+    sharing,
     signIn: createSignInService(apiUrl, SIGN_IN_REDIRECT_URI),
     storage: AsyncStorage,
   };

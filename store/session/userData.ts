@@ -9,6 +9,7 @@ export const getPhotoFileName = (userId: string, mediaId: string) => `${userId}_
 export async function deleteCachedData(services: CoreServices, userId: string): Promise<void> {
   await new ScopedStorage(services.storage, userId).removeByPrefix(CACHE_KEY_PREFIX);
   await services.photoFiles.clearImageCache();
+  await services.documentCache.clear();
 }
 
 export async function deleteAllData(services: CoreServices, userId: string): Promise<void> {
@@ -18,4 +19,5 @@ export async function deleteAllData(services: CoreServices, userId: string): Pro
     if (fileName.startsWith(userId)) await photoFiles.removeFile(fileName);
   }
   await photoFiles.clearImageCache();
+  await services.documentCache.clear();
 }

@@ -17,6 +17,7 @@ export class ErrorResponse {
   constructor(
     readonly status: number,
     readonly code: ErrorCode,
+    readonly field?: string,
   ) {}
 }
 

@@ -10,6 +10,7 @@ export function createAppServices(httpAdapter: AxiosAdapter) {
     ...createCoreServices({ httpAdapter }),
     DateTimePicker: jest.fn().mockReturnValue(null),
     dialogs: { showDialog: jest.fn().mockResolvedValue(null) },
+    documents: { pickCsvFile: jest.fn().mockResolvedValue(null) },
     links: {
       openDialer: jest.fn().mockResolvedValue(true),
       openDirections: jest.fn().mockResolvedValue(true),
@@ -23,6 +24,10 @@ export function createAppServices(httpAdapter: AxiosAdapter) {
       openSettings: jest.fn(),
     },
     map: { MapView: FakeMapView } as Services['map'],
+    sharing: {
+      shareText: jest.fn().mockResolvedValue(undefined),
+      shareCsvDownload: jest.fn().mockResolvedValue(undefined),
+    },
     signIn: { requestAuthorization: jest.fn().mockResolvedValue({ code: 'code', codeVerifier: 'verifier' }) },
   } satisfies Services;
 }

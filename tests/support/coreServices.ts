@@ -93,6 +93,7 @@ export function createCoreServices<Overrides extends Partial<CoreServices>>(over
     push: createPush(),
     clock: new ManualClock(),
     photoFiles: createPhotoFiles(),
+    documentCache: { clear: async () => {} },
     createId: (): string => randomUUID(),
   } satisfies CoreServices;
   return Object.assign(services, overrides);

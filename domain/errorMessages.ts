@@ -29,6 +29,8 @@ const MESSAGES: Partial<Record<string, string>> = {
   CUSTOMER_NOT_FOUND: 'The customer was deleted.',
   SERVICE_ITEM_NOT_FOUND: 'The checklist item was deleted.',
   MEMBER_NOT_FOUND: 'That person is no longer a member.',
+  INVITE_NOT_FOUND: 'That invite was already used or revoked.',
+  API_TOKEN_NOT_FOUND: 'That token was already revoked.',
   LAST_MANAGER: 'An organization needs at least one manager. Make someone else a manager first.',
   CUSTOMER_HAS_JOBS: 'This customer still has jobs.',
   DUPLICATE_ID: 'This was already saved.',

@@ -2,6 +2,7 @@ import type * as Api from '../types/api.generated';
 
 export type {
   Customer,
+  Invite,
   JobStatus,
   Member,
   Note,

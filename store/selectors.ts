@@ -38,6 +38,9 @@ export const selectOpenJobs = createSelector(
   (jobs) => jobs?.getAll().filter(({ completedAt }) => completedAt === null) ?? [],
 );
 
+export const selectOpenJobCount = (state: RootState, userId: string) =>
+  selectOpenJobs(state).filter(({ assignedMechanicId }) => assignedMechanicId === userId).length;
+
 export const selectMembers = (state: RootState) => selectActiveCache(state)?.members;
 
 export const selectActiveMembers = createSelector([selectMembers], (members = []) =>

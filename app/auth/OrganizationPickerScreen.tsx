@@ -1,4 +1,5 @@
 import { SignOutRow } from '../../components/account/SignOutRow';
+import { SyncStatusRow } from '../../components/sync/SyncStatusRow';
 import { Avatar } from '../../components/ui/Avatar';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -98,6 +99,14 @@ export function OrganizationPickerScreen({ navigation }: StackScreenProps<'Organ
       )}
       <SectionLabel title="Account" />
       <ListGroup>
+        <ListRow
+          icon="person-circle"
+          iconColor="info"
+          title="Profile"
+          subtitle="Your details and password"
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <SyncStatusRow />
         <SignOutRow />
       </ListGroup>
     </ScrollScreen>

@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useOverwriteToast } from '../../hooks/useOverwriteToast';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectActiveOrgId } from '../../store/selectors';
+import { selectActiveOrgId, selectIsManager } from '../../store/selectors';
 import { AcceptInviteScreen } from '../auth/AcceptInviteScreen';
 import { CreateOrganizationScreen } from '../auth/CreateOrganizationScreen';
 import { OrganizationPickerScreen } from '../auth/OrganizationPickerScreen';
@@ -9,6 +10,9 @@ import { CustomerDetailScreen } from '../customers/CustomerDetailScreen';
 import { CustomerEditorScreen } from '../customers/CustomerEditorScreen';
 import { CustomersScreen } from '../customers/CustomersScreen';
 import { JobEditorScreen } from '../jobs/JobEditorScreen';
+import { MembersScreen } from '../settings/MembersScreen';
+import { OrganizationSettingsScreen } from '../settings/OrganizationSettingsScreen';
+import { SyncStatusScreen } from '../settings/SyncStatusScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -17,6 +21,9 @@ const Stack = createNativeStackNavigator<StackParamList>();
 /** Opens on its first available route. No route is a native modal, which would cover sheets and toasts. */
 export function StackNavigator() {
   const hasActiveOrganization = useAppSelector(selectActiveOrgId) !== null;
+  const isManager = useAppSelector(selectIsManager);
+  useOverwriteToast();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {hasActiveOrganization && (
@@ -30,13 +37,20 @@ export function StackNavigator() {
           <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
           <Stack.Screen name="CustomerEditor" component={CustomerEditorScreen} />
           {/* Workload and data */}
-          {/* Organization settings */}
+          {/* Organization settings. A demotion removes these routes, which closes any that is open. */}
+          {isManager && (
+            <Stack.Group>
+              <Stack.Screen name="Members" component={MembersScreen} />
+              <Stack.Screen name="OrganizationSettings" component={OrganizationSettingsScreen} />
+            </Stack.Group>
+          )}
         </Stack.Group>
       )}
       {/* These routes work with or without an active organization. */}
       <Stack.Screen name="OrganizationPicker" component={OrganizationPickerScreen} />
       <Stack.Screen name="CreateOrganization" component={CreateOrganizationScreen} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
     </Stack.Navigator>
   );
 }

@@ -31,7 +31,15 @@ export type StackParamList = {
   CustomerImport: undefined;
   DataExport: undefined;
 
+  Members: undefined;
+  OrganizationSettings: undefined;
+  DesktopLink: undefined;
+
   SyncStatus: undefined;
+  Profile: undefined;
+  ChangePassword: undefined;
+  RecoveryCode: undefined;
+  DeleteAccount: undefined;
 
   OrganizationPicker: undefined;
   CreateOrganization: undefined;

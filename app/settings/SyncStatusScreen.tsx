@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { FlaggedGroupCard } from '../../components/sync/FlaggedGroupCard';
+import { OverwriteNoticeCard } from '../../components/sync/OverwriteNoticeCard';
+import { QueuedEntryCard } from '../../components/sync/QueuedEntryCard';
+import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { spacing } from '../../components/ui/theme';
+import { useBottomClearance } from '../../components/ui/useBottomClearance';
+import type { OverwriteNotice } from '../../domain/outbox/conflicts';
+import type { OutboxEntry } from '../../domain/outbox/entries';
+import { type FlaggedGroup, partitionEntries } from '../../domain/outbox/review';
+import { useAppSelector } from '../../hooks/useStore';
+import type { StackScreenProps } from '../navigation/routes';
+
+type Item = { key: string } & ({ group: FlaggedGroup } | { notice: OverwriteNotice } | { entry: OutboxEntry });
+
+function buildSections(entries: OutboxEntry[], notices: OverwriteNotice[]): { key: string; data: Item[] }[] {
+  const { flaggedGroups, queuedEntries } = partitionEntries(entries);
+  return [
+    { key: 'Could not be sent', data: flaggedGroups.map((group) => ({ key: String(group.root.sequence), group })) },
+    { key: 'Overwritten', data: notices.map((notice) => ({ key: notice.id, notice })) },
+    { key: 'Waiting to send', data: queuedEntries.map((entry) => ({ key: String(entry.sequence), entry })) },
+  ].filter(({ data }) => data.length > 0);
+}
+
+function renderItem({ item }: { item: Item }) {
+  if ('group' in item) return <FlaggedGroupCard group={item.group} />;
+  if ('notice' in item) return <OverwriteNoticeCard notice={item.notice} />;
+  return <QueuedEntryCard entry={item.entry} />;
+}
+
+export function SyncStatusScreen({ navigation }: StackScreenProps<'SyncStatus'>) {
+  const paddingBottom = useBottomClearance();
+  const { entries, notices } = useAppSelector((state) => state.outbox);
+  const sections = useMemo(() => buildSections(entries, notices), [entries, notices]);
+
+  return (
+    <Screen header={<ScreenHeader title="Sync status" onBack={navigation.goBack} />}>
+      <SectionList
+        sections={sections}
+        renderItem={renderItem}
+        renderSectionHeader={({ section }) => (
+          <SectionLabel title={section.key} detail={section.data.length.toLocaleString()} />
+        )}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={SyncSummaryCard}
+        ListEmptyComponent={
+          <EmptyState
+            icon="checkmark-done"
+            title="Nothing waiting"
+            message="Work that you save without a signal is listed here until it is sent."
+          />
+        }
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+});

@@ -16,6 +16,7 @@ function createFormatter(options: Intl.DateTimeFormatOptions): (date: DateInput)
 }
 
 const formatDayWithoutYear = createFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
+const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
 const formatDayWithYear = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
 /** Returns "09:30" or "9:30 AM". Like every function here, it follows the device locale. */
@@ -50,4 +51,12 @@ export function formatTimeAgo(date: DateInput, now: DateInput): string {
   if (minuteCount < 1) return 'just now';
   if (minuteCount < 60) return `${minuteCount} min ago`;
   return `${getRelativeDayName(date, now)?.toLowerCase() ?? formatDay(date, now)} ${formatTime(date)}`;
+}
+
+/** Returns "09:30" for today, "Mon" for the six days before, then "4 Jan", or "4 Jan 2026" outside the year of `now`. */
+export function formatCompactTime(date: DateInput, now: DateInput): string {
+  const dayCount = differenceInCalendarDays(now, date);
+  if (dayCount === 0) return formatTime(date);
+  if (dayCount > 0 && dayCount < 7) return formatWeekday(date);
+  return isSameYear(date, now) ? formatDayAndMonth(date) : formatDayWithYear(date);
 }

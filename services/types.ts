@@ -3,6 +3,7 @@ import type { DateTimePickerComponent } from './dateTimePicker';
 import type { DocumentService } from './documents';
 import type { LocationService } from './location';
 import type { MapService } from './map';
+import type { MessagingService } from './messaging';
 import type { ShareService } from './sharing';
 
 export interface DialogButton<Value> {
@@ -57,5 +58,6 @@ export interface Services extends CoreServices {
   location: LocationService;
   map: MapService;
   sharing: ShareService;
+  messaging: MessagingService;
   signIn: SignInService;
 }

@@ -9,10 +9,17 @@ import { OrganizationPickerScreen } from '../auth/OrganizationPickerScreen';
 import { CustomerDetailScreen } from '../customers/CustomerDetailScreen';
 import { CustomerEditorScreen } from '../customers/CustomerEditorScreen';
 import { CustomersScreen } from '../customers/CustomersScreen';
+import { ChecklistScreen } from '../jobs/ChecklistScreen';
+import { JobDetailScreen } from '../jobs/JobDetailScreen';
 import { JobEditorScreen } from '../jobs/JobEditorScreen';
+import { JobNotesScreen } from '../jobs/JobNotesScreen';
+import { ReportEditorScreen } from '../jobs/ReportEditorScreen';
+import { TextCustomerScreen } from '../jobs/TextCustomerScreen';
 import { MembersScreen } from '../settings/MembersScreen';
 import { OrganizationSettingsScreen } from '../settings/OrganizationSettingsScreen';
 import { SyncStatusScreen } from '../settings/SyncStatusScreen';
+import { TemplateEditorScreen } from '../settings/TemplateEditorScreen';
+import { TemplatesScreen } from '../settings/TemplatesScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,6 +37,13 @@ export function StackNavigator() {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {/* Job work */}
+          <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+          <Stack.Screen name="Checklist" component={ChecklistScreen} />
+          <Stack.Screen name="JobNotes" component={JobNotesScreen} />
+          <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
+          <Stack.Screen name="TextCustomer" component={TextCustomerScreen} />
+          <Stack.Screen name="Templates" component={TemplatesScreen} />
+          <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
           {/* Photos */}
           {/* Booking and customers */}
           <Stack.Screen name="JobEditor" component={JobEditorScreen} />

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { NoteKind } from '../../domain/types';
+
 export type TabParamList = {
   Jobs: undefined;
   Map: { jobId: string } | undefined;
@@ -13,6 +15,9 @@ export type StackParamList = {
 
   JobDetail: { jobId: string };
   Checklist: { jobId: string };
+  JobNotes: { jobId: string; kind: NoteKind };
+  ReportEditor: { jobId: string };
+  TextCustomer: { jobId: string; customerId: string };
 
   JobEditor: { jobId?: string; customerId?: string } | undefined;
 
@@ -25,6 +30,7 @@ export type StackParamList = {
   CustomerEditor: { customerId: string } | undefined;
 
   Templates: undefined;
+  TemplateEditor: { templateId?: string };
 
   Workload: undefined;
 

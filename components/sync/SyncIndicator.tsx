@@ -15,10 +15,12 @@ const SYNC_APPEARANCE: Record<SyncStatus, { icon: IconName; color: ColorName }> 
 };
 
 interface SyncIndicatorProps {
+  /** Shows only the icon, for a header with a long title. */
+  isCompact?: boolean;
   onPress: () => void;
 }
 
-export function SyncIndicator({ onPress }: SyncIndicatorProps) {
+export function SyncIndicator({ isCompact = false, onPress }: SyncIndicatorProps) {
   const styles = useStyles();
   const syncState = useSyncState();
   const label = formatSyncState(syncState);
@@ -27,16 +29,18 @@ export function SyncIndicator({ onPress }: SyncIndicatorProps) {
   return (
     <Pressable aria-label={`Sync status: ${label}`} onPress={onPress} style={styles.indicator}>
       <Icon name={icon} size={18} color={color} />
-      <Text
-        variant="caption"
-        weight="medium"
-        color={color}
-        numberOfLines={2}
-        maxFontSizeMultiplier={maxFontScales.compact}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {!isCompact && (
+        <Text
+          variant="caption"
+          weight="medium"
+          color={color}
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScales.compact}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }
@@ -46,7 +50,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,

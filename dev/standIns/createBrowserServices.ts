@@ -14,6 +14,7 @@ import { dialogs } from './dialogs';
 import { documentCache, documents } from './documents';
 import { browserLocation } from './location';
 import { PreviewMapView } from './map/PreviewMapView';
+import { messaging } from './messaging';
 import { network } from './network';
 import { openUrl } from './openUrl';
 import { photoFiles } from './photoFiles';
@@ -36,6 +37,7 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     links: createLinkService(openUrl),
     location: browserLocation,
     map: { MapView: PreviewMapView },
+    messaging,
     network,
     photoFiles,
     sharing,

@@ -13,6 +13,7 @@ import { documents } from './documents';
 import { createLinkService } from './links';
 import { location } from './location';
 import { createMapService } from './map';
+import { messaging } from './messaging';
 import { createNetworkService } from './network';
 import { photoFiles } from './photoFiles';
 import { push } from './push';
@@ -38,6 +39,7 @@ export function createNativeServices(apiUrl: string): Services {
     links: createLinkService(openURL),
     location,
     map: createMapService(),
+    messaging,
     network: createNetworkService(apiUrl, appState),
     photoFiles,
     push,

@@ -5,12 +5,13 @@ import type { Destination, LinkService } from '../types';
 /** Matches the first number, so that the digits of an extension or of a second number are not appended to it. */
 const PHONE_NUMBER_PATTERN = /\+?[\s(]*\d[^a-z,;#]*/i;
 
-function buildDialerUrl(phone: string): string | null {
+/** Returns the digits of the first number in `phone`, with its plus sign, or null when there is none. */
+export function getDialableNumber(phone: string): string | null {
   const number = PHONE_NUMBER_PATTERN.exec(phone)?.[0];
   if (!number) return null;
   // In "+44 (0)20 7946 0958", the trunk prefix is not dialled.
   const dialledNumber = number.startsWith('+') ? number.replace('(0)', '') : number;
-  return `tel:${dialledNumber.replace(/[^\d+]/g, '')}`;
+  return dialledNumber.replace(/[^\d+]/g, '');
 }
 
 /** Prefers the pin, which a manager may have placed because the address is ambiguous. */
@@ -31,8 +32,8 @@ export function createLinkService(openUrl: (url: string) => Promise<unknown>): L
 
   return {
     async openDialer(phone) {
-      const url = buildDialerUrl(phone);
-      return url !== null && tryOpenUrl(url);
+      const number = getDialableNumber(phone);
+      return number !== null && tryOpenUrl(`tel:${number}`);
     },
     openDirections: (destination) => tryOpenUrl(buildDirectionsUrl(destination)),
     openEmail: (recipient) => tryOpenUrl(`mailto:${recipient.split('@').map(encodeURIComponent).join('@')}`),

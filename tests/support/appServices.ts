@@ -28,6 +28,7 @@ export function createAppServices(httpAdapter: AxiosAdapter) {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareCsvDownload: jest.fn().mockResolvedValue(undefined),
     },
+    messaging: { canSendTexts: jest.fn().mockResolvedValue(true), composeText: jest.fn().mockResolvedValue('sent') },
     signIn: { requestAuthorization: jest.fn().mockResolvedValue({ code: 'code', codeVerifier: 'verifier' }) },
   } satisfies Services;
 }

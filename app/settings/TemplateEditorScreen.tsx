@@ -1,0 +1,87 @@
+import { useState } from 'react';
+
+import { EditableItemRow } from '../../components/checklist/EditableItemRow';
+import { NewItemCard } from '../../components/checklist/NewItemCard';
+import { RenameItemSheet } from '../../components/checklist/RenameItemSheet';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { CardList } from '../../components/ui/CardList';
+import { FieldError } from '../../components/ui/FieldError';
+import { FormTextField } from '../../components/ui/FormTextField';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { formatCount } from '../../domain/text';
+import { useAppSelector } from '../../hooks/useStore';
+import { useTemplateEditor } from '../../hooks/useTemplateEditor';
+import { selectIsManager, selectTemplates } from '../../store/selectors';
+import type { StackScreenProps } from '../navigation/routes';
+
+export function TemplateEditorScreen({ navigation, route }: StackScreenProps<'TemplateEditor'>) {
+  const { templateId } = route.params;
+  const template = useAppSelector(selectTemplates).find(({ id }) => id === templateId);
+  const isManager = useAppSelector(selectIsManager);
+  const { control, items, itemsError, newItemForm, isSaving, saveTemplate, deleteTemplate } = useTemplateEditor(
+    template,
+    navigation.goBack,
+  );
+  const [renamedItem, setRenamedItem] = useState<{ index: number; title: string }>();
+  const itemCount = items.fields.length;
+
+  const listHeader = (
+    <>
+      {!isManager && <Banner variant="warning" message="Only a manager can save templates." />}
+      {templateId !== undefined && !template && (
+        <Banner variant="warning" message="This template was deleted. Saving creates it again." />
+      )}
+      <Card>
+        <FormTextField control={control} name="name" label="Template name" placeholder="For example, Full service" />
+      </Card>
+      {itemCount > 0 && <SectionLabel title="Tap an item to rename" detail={formatCount(itemCount, 'item')} />}
+    </>
+  );
+
+  const listFooter = (
+    <>
+      <NewItemCard form={newItemForm} />
+      <FieldError message={itemsError?.message} />
+      {isManager && template && (
+        <Button label="Delete template" icon="trash-outline" variant="danger" onPress={deleteTemplate} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={templateId ? 'Edit template' : 'New template'} onBack={navigation.goBack} />}
+      actionBar={<Button label="Save template" disabled={!isManager} isLoading={isSaving} onPress={saveTemplate} />}
+    >
+      <CardList
+        items={items.fields}
+        header={listHeader}
+        footer={listFooter}
+        renderRow={({ title }, index) => (
+          <EditableItemRow
+            title={title}
+            index={index}
+            itemCount={itemCount}
+            onRename={() => setRenamedItem({ index, title })}
+            onMove={(targetIndex) => items.move(index, targetIndex)}
+            onDelete={() => items.remove(index)}
+          />
+        )}
+      />
+      {renamedItem && (
+        <RenameItemSheet
+          currentTitle={renamedItem.title}
+          onRename={async (title) => {
+            items.update(renamedItem.index, { title });
+            return true;
+          }}
+          onClose={() => setRenamedItem(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { TemplateRow } from '../../components/templates/TemplateRow';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { CardList } from '../../components/ui/CardList';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { LIMITS } from '../../constants/rules.generated';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsManager, selectTemplates } from '../../store/selectors';
+import type { StackScreenProps } from '../navigation/routes';
+
+function getListMessage(isManager: boolean, isFull: boolean): string {
+  if (!isManager) return 'Only a manager can change templates.';
+  if (isFull) return `You can keep up to ${LIMITS.MAX_TEMPLATES} templates. Delete one to make room.`;
+  return 'One tap adds a template’s items to a job, when you book it or from its checklist.';
+}
+
+export function TemplatesScreen({ navigation }: StackScreenProps<'Templates'>) {
+  const templates = useAppSelector(selectTemplates);
+  const isManager = useAppSelector(selectIsManager);
+  const isFull = templates.length >= LIMITS.MAX_TEMPLATES;
+  const openEditor = (templateId?: string) => navigation.navigate('TemplateEditor', { templateId });
+
+  const header = <ScreenHeader title="Service templates" onBack={navigation.goBack} />;
+  const actionBar = isManager && (
+    <Button label="New template" icon="add" disabled={isFull} onPress={() => openEditor()} />
+  );
+
+  if (templates.length === 0) {
+    return (
+      <ScrollScreen header={header} actionBar={actionBar}>
+        <EmptyState
+          icon="albums"
+          title="No templates yet"
+          message="Save the items of a service you do often, then add them to any job with one tap."
+        />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <Screen header={header} actionBar={actionBar}>
+      <CardList
+        items={templates}
+        header={<Banner variant="info" message={getListMessage(isManager, isFull)} />}
+        renderRow={(template) => (
+          <TemplateRow template={template} onPress={isManager ? () => openEditor(template.id) : undefined} />
+        )}
+      />
+    </Screen>
+  );
+}

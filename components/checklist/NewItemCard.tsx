@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { NewItemForm } from '../../hooks/useItemTitleForm';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { FormTextField } from '../ui/FormTextField';
+import { spacing } from '../ui/theme';
+
+interface NewItemCardProps {
+  form: NewItemForm;
+}
+
+export function NewItemCard({ form }: NewItemCardProps) {
+  const [addTypedItem] = useAsyncAction(form.addTypedItem);
+  return (
+    <Card style={styles.card}>
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="New item"
+        placeholder="What needs doing?"
+        hint={form.limitMessage}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={addTypedItem}
+      />
+      <Button label="Add item" icon="add" variant="tinted" size="small" onPress={addTypedItem} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

@@ -1,0 +1,3 @@
+import { useMember } from './useStore';
+
+export const useMemberName = (userId: string | null) => useMember(userId)?.displayName ?? 'Former member';

@@ -44,3 +44,13 @@ export function normalizeInviteCode(text: string): string {
 export const inviteCodeSchema = z
   .string()
   .length(LIMITS.INVITE_CODE_LENGTH, `Enter all ${LIMITS.INVITE_CODE_LENGTH} characters of the code.`);
+
+/** Not trimmed, since a space can be part of a password. */
+const passwordTextSchema = z.string().max(LIMITS.MAX_PASSWORD_LENGTH, 'This password is too long.');
+
+export const passwordSchema = passwordTextSchema.min(1, 'Enter your password.');
+
+export const newPasswordSchema = passwordTextSchema.min(
+  LIMITS.MIN_PASSWORD_LENGTH,
+  `Use at least ${LIMITS.MIN_PASSWORD_LENGTH} characters.`,
+);

@@ -15,8 +15,16 @@ import { JobEditorScreen } from '../jobs/JobEditorScreen';
 import { JobNotesScreen } from '../jobs/JobNotesScreen';
 import { ReportEditorScreen } from '../jobs/ReportEditorScreen';
 import { TextCustomerScreen } from '../jobs/TextCustomerScreen';
+import { ChangePasswordScreen } from '../settings/ChangePasswordScreen';
+import { CustomerImportScreen } from '../settings/CustomerImportScreen';
+import { DataExportScreen } from '../settings/DataExportScreen';
+import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
+import { DesktopLinkScreen } from '../settings/DesktopLinkScreen';
 import { MembersScreen } from '../settings/MembersScreen';
+import { NewApiTokenScreen } from '../settings/NewApiTokenScreen';
 import { OrganizationSettingsScreen } from '../settings/OrganizationSettingsScreen';
+import { ProfileScreen } from '../settings/ProfileScreen';
+import { RecoveryCodeScreen } from '../settings/RecoveryCodeScreen';
 import { SyncStatusScreen } from '../settings/SyncStatusScreen';
 import { TemplateEditorScreen } from '../settings/TemplateEditorScreen';
 import { TemplatesScreen } from '../settings/TemplatesScreen';
@@ -56,6 +64,10 @@ export function StackNavigator() {
             <Stack.Group>
               <Stack.Screen name="Members" component={MembersScreen} />
               <Stack.Screen name="OrganizationSettings" component={OrganizationSettingsScreen} />
+              <Stack.Screen name="CustomerImport" component={CustomerImportScreen} />
+              <Stack.Screen name="DataExport" component={DataExportScreen} />
+              <Stack.Screen name="DesktopLink" component={DesktopLinkScreen} />
+              <Stack.Screen name="NewApiToken" component={NewApiTokenScreen} />
             </Stack.Group>
           )}
         </Stack.Group>
@@ -65,6 +77,10 @@ export function StackNavigator() {
       <Stack.Screen name="CreateOrganization" component={CreateOrganizationScreen} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

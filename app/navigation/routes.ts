@@ -40,6 +40,7 @@ export type StackParamList = {
   Members: undefined;
   OrganizationSettings: undefined;
   DesktopLink: undefined;
+  NewApiToken: undefined;
 
   SyncStatus: undefined;
   Profile: undefined;

@@ -7,8 +7,8 @@ import type { UploadPart } from '../coreServices';
 const LONG_POLL_SECONDS = 25;
 const PUSH_TIMEOUT_MS = 30_000;
 const PULL_TIMEOUT_MS = 45_000;
-/** Enough for a full snapshot or a large photo on a weak connection. */
-const TRANSFER_TIMEOUT_MS = 300_000;
+/** Enough for a full snapshot or a large file on a weak connection. */
+export const TRANSFER_TIMEOUT_MS = 300_000;
 
 export async function fetchAccount(http: AxiosInstance): Promise<Account> {
   return (await http.get<Account>('/me')).data;

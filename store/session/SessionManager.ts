@@ -67,6 +67,17 @@ export class SessionManager {
     });
   }
 
+  /** Deletes all data of an account that the server has deleted. A 401 on the long poll can have ended its session first. */
+  removeDeletedAccount(userId: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const signedOutState = { status: 'signedOut', hasExpired: false } as const;
+      const session = await this.endSession(signedOutState);
+      if (!session) this.setState(signedOutState);
+      await deleteAllData(this.services, userId);
+      await this.services.credentials.clear();
+    });
+  }
+
   /** Stops sync and keeps everything that is stored. */
   async close(): Promise<void> {
     await this.mutex.runExclusive(() => this.endSession({ status: 'loading' }));

@@ -1,9 +1,11 @@
 import { differenceInCalendarDays, isSameDay } from 'date-fns';
 
-import { formatDateTime, formatDay, formatTime, formatWeekday, getRelativeDayName } from './dateFormat';
+import { formatDay, formatTime, formatWeekday, getRelativeDayName } from './dateFormat';
 import type { JobEvent } from './jobFilters';
 
 const EVENT_LABELS: Record<JobEvent['kind'], string> = { collection: 'Collect', dropoff: 'Drop-off' };
+
+const formatEventDay = ({ time }: JobEvent, now: Date) => getRelativeDayName(time, now)?.toLowerCase() ?? formatDay(time, now);
 
 /** Returns "Collect 09:30". */
 export const formatEventTime = ({ kind, time }: JobEvent) => `${EVENT_LABELS[kind]} ${formatTime(time)}`;
@@ -12,7 +14,7 @@ export const formatEventTime = ({ kind, time }: JobEvent) => `${EVENT_LABELS[kin
 export function formatEvent(event: JobEvent | null, now: Date): string {
   if (!event) return 'No date';
   if (isSameDay(event.time, now)) return formatEventTime(event);
-  return `${EVENT_LABELS[event.kind]} ${formatDateTime(event.time, now)}`;
+  return `${EVENT_LABELS[event.kind]} ${formatEventDay(event, now)} ${formatTime(event.time)}`;
 }
 
 /** Returns "Drop-off 16:00" on the day of `leadingEvent`, and otherwise only the day: "Drop-off Fri". */
@@ -23,6 +25,6 @@ export function formatSecondaryEvent(event: JobEvent, leadingEvent: JobEvent, no
   const day =
     dayOffset > 0 && dayOffset < 7
       ? formatWeekday(event.time)
-      : (getRelativeDayName(event.time, now)?.toLowerCase() ?? formatDay(event.time, now));
+      : formatEventDay(event, now);
   return `${EVENT_LABELS[event.kind]} ${day}`;
 }

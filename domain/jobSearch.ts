@@ -35,10 +35,12 @@ export function findNoteExcerpt(job: Job, search: string): string | undefined {
   const note = job.notes.find(({ body }) => normalizeSearchText(body).includes(term));
   if (!note) return undefined;
 
-  // Normalization changes the length of words but not their number.
   const normalizedBody = normalizeSearchText(note.body);
-  const contextStart = Math.max(0, normalizedBody.indexOf(term) - EXCERPT_CONTEXT_LENGTH);
-  const skippedWordCount = normalizedBody.slice(0, contextStart).split(/\s+/).length - 1;
-  const excerpt = note.body.split(/\s+/).slice(skippedWordCount).join(' ');
-  return skippedWordCount > 0 ? `…${excerpt}` : excerpt;
+  // NFC recomposes Hangul, so that the prefix has as many characters as it has in the note.
+  const matchIndex = Array.from(normalizedBody.slice(0, normalizedBody.indexOf(term)).normalize('NFC')).length;
+  const startIndex = Math.max(0, matchIndex - EXCERPT_CONTEXT_LENGTH);
+  const characters = Array.from(note.body.normalize('NFC'));
+  const context = characters.slice(startIndex, matchIndex).join('');
+  const prefix = startIndex > 0 ? `…${context.replace(/^\S*\s/, '')}` : context;
+  return (prefix + characters.slice(matchIndex).join('')).replace(/\s+/g, ' ');
 }

@@ -13,7 +13,7 @@ test('an event today shows only its time', () => {
 test('an event on another day names that day', () => {
   const event = buildEvent('collection', -1);
 
-  expect(formatEvent(event, NOW)).toBe(`Collect yesterday ${formatTime(event.time)}`);
+  expect(formatEvent(event, NOW)).toBe(`Collect yesterday, ${formatTime(event.time)}`);
 });
 
 test.each([
@@ -24,5 +24,7 @@ test.each([
 ])('a secondary event %s', (_description, dayOffset, formatExpected) => {
   const event = buildEvent('dropoff', dayOffset);
 
-  expect(formatSecondaryEvent(event, buildEvent('collection', 0), NOW)).toBe(`Drop-off ${formatExpected(event.time, NOW)}`);
+  expect(formatSecondaryEvent(event, buildEvent('collection', 0), NOW)).toBe(
+    `Drop-off ${formatExpected(event.time, NOW)}`,
+  );
 });

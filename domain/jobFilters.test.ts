@@ -2,7 +2,8 @@ import { buildJob } from '../tests/support/builders';
 import { getDayTime, NOW } from '../tests/support/schedule';
 import { buildSchedule, UNASSIGNED } from './jobFilters';
 
-const scheduleJobs = (jobs, filters = {}) => buildSchedule(jobs, { range: 'today', scope: 'all', mechanicIds: [], ...filters }, NOW);
+const scheduleJobs = (jobs, filters = {}) =>
+  buildSchedule(jobs, { range: 'today', scope: 'all', mechanicIds: [], ...filters }, NOW);
 
 function findListNames(fields, filters) {
   const schedule = scheduleJobs([buildJob(fields)], filters);
@@ -78,7 +79,9 @@ test('jobs are ordered by time, then by number, with a new job last', () => {
 });
 
 test('the mechanic filter matches any selected mechanic, and Unassigned', () => {
-  const jobs = ['sam', 'priya', null].map((assignedMechanicId, index) => buildJob({ number: index + 1, assignedMechanicId }));
+  const jobs = ['sam', 'priya', null].map((assignedMechanicId, index) =>
+    buildJob({ number: index + 1, assignedMechanicId }),
+  );
 
   const { unscheduled } = scheduleJobs(jobs, { mechanicIds: ['sam', UNASSIGNED] });
 

@@ -2,7 +2,8 @@ import { buildJob, buildWorkspace } from '../tests/support/builders';
 import { getDayTime } from '../tests/support/schedule';
 import { listHistoryJobs } from './jobHistory';
 
-const buildFinishedJob = (dayOffset, fields = {}) => buildJob({ status: 'delivered', completedAt: getDayTime(dayOffset), ...fields });
+const buildFinishedJob = (dayOffset, fields = {}) =>
+  buildJob({ status: 'delivered', completedAt: getDayTime(dayOffset), ...fields });
 const [newestJob, middleJob, oldestJob] = [0, -1, -2].map((dayOffset) => buildFinishedJob(dayOffset));
 
 test('cached and fetched jobs merge newest first, each once', () => {

@@ -12,9 +12,12 @@ const job = buildJob({
   notes: [buildNote({ body: 'Rear hub is loose' }), buildNote({ body: 'Set up tubeless' })],
 });
 
-test.each(['1042', '#1042', 'alvarez', ' ÁLV ', 'ferry r', 'gsd', '555-01', '8025550142', 'TUBE'])('"%s" matches', (search) => {
-  expect(createSearchPredicate(search, customers)(job)).toBe(true);
-});
+test.each(['1042', '#1042', 'alvarez', ' ÁLV ', 'ferry r', 'gsd', '555-01', '8025550142', 'TUBE'])(
+  '"%s" matches',
+  (search) => {
+    expect(createSearchPredicate(search, customers)(job)).toBe(true);
+  },
+);
 
 test.each(['#042', '.*', 'gsd 48'])('"%s" does not match', (search) => {
   expect(createSearchPredicate(search, customers)(job)).toBe(false);

@@ -18,6 +18,14 @@ const getCustomerText = weakMapMemoize(({ name, phone }: Customer) =>
   normalizeSearchText([name, phone, phone.replace(/\D/g, '')].join('\n')),
 );
 
+export function cacheSearchTexts(jobs: readonly Job[], customers: EntityTable<Customer>): void {
+  for (const job of jobs) {
+    getJobText(job);
+    const customer = customers.get(job.customerId);
+    if (customer) getCustomerText(customer);
+  }
+}
+
 /** Returns a predicate that finds `search` in a job's number, bike, address, notes, customer name or phone. */
 export function createSearchPredicate(search: string, customers: EntityTable<Customer> | undefined) {
   const term = normalizeSearchText(search);

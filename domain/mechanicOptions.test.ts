@@ -2,7 +2,8 @@ import { buildMember, USER_ID } from '../tests/support/builders';
 import { listMechanicOptions } from './mechanicOptions';
 
 const buildColleague = (displayName, active = true) => buildMember({ userId: displayName, displayName, active });
-const listLabels = (colleagues) => listMechanicOptions([...colleagues, buildMember()], USER_ID).map(({ label }) => label);
+const listLabels = (colleagues) =>
+  listMechanicOptions([...colleagues, buildMember()], USER_ID).map(({ label }) => label);
 
 test('the user comes first and a removed member last', () => {
   const colleagues = [buildColleague('Sam Okafor'), buildColleague('Alex Rivera', false), buildColleague('Priya Nair')];

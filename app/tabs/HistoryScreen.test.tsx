@@ -106,6 +106,36 @@ test('a date preset filters the cache and the request', async () => {
   expect(server.listRequests(HISTORY_ROUTE).at(-1).params.completedFrom).toBe(getDayTime(-6, 0, 0));
 });
 
+describe('custom range', () => {
+  async function enterRange(firstDayOffset, lastDayOffset) {
+    const { services } = await openHistory([todayJob, lastMonthJob]);
+    await pressButton('Date Any time');
+    for (const [label, dayOffset] of [
+      [/^First day/, firstDayOffset],
+      [/^Last day/, lastDayOffset],
+    ]) {
+      await pressButton(label);
+      const [{ onConfirm }] = services.DateTimePicker.mock.lastCall;
+      act(() => onConfirm(new Date(getDayTime(dayOffset))));
+    }
+  }
+
+  test('a single day lists the jobs of that day', async () => {
+    await enterRange(-20, -20);
+
+    await pressButton('Show this range');
+
+    expect(listJobNumbers()).toEqual([2]);
+  });
+
+  test('a last day before the first is refused', async () => {
+    await enterRange(0, -20);
+
+    expect(screen.getByText('The last day cannot be before the first.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Show this range' })).toBeDisabled();
+  });
+});
+
 test('a mechanic chip filters the cache and the request', async () => {
   const { server } = await openHistory([todayJob, lastMonthJob]);
 

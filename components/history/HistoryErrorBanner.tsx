@@ -10,11 +10,7 @@ export function HistoryErrorBanner({ errorCode, onRetry }: HistoryErrorBannerPro
   if (!errorCode) return null;
   const action = { label: 'Try again', onPress: onRetry };
   return errorCode === 'NO_CONNECTION' ? (
-    <Banner
-      variant="offline"
-      message="Showing jobs saved on this phone. Older ones need a connection."
-      action={action}
-    />
+    <Banner variant="offline" message="Recent jobs only. Older ones need a connection." action={action} />
   ) : (
     <Banner variant="warning" message="Older jobs could not be loaded." action={action} />
   );

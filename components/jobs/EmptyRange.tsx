@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { explainEmptyRange } from '../../domain/emptyRange';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -9,6 +10,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { spacing } from '../ui/theme';
 
 const TITLE = 'No jobs in this range';
 
@@ -34,14 +36,20 @@ export function EmptyRange({ isCompact }: EmptyRangeProps) {
   }
 
   return (
-    <EmptyState icon="bicycle" title={TITLE} message={message}>
-      {hidingFilter === 'scope' && (
-        <Button label="Set scope to All" variant="secondary" onPress={() => dispatch(setScope('all'))} />
-      )}
-      {hidingFilter === 'mechanicIds' && (
-        <Button label="Show everyone’s jobs" variant="secondary" onPress={() => dispatch(setMechanicIds([]))} />
-      )}
-      {isManager && <Button label="Create job" icon="add" onPress={() => navigation.navigate('JobEditor')} />}
-    </EmptyState>
+    <View style={styles.container}>
+      <EmptyState icon="bicycle" title={TITLE} message={message}>
+        {hidingFilter === 'scope' && (
+          <Button label="Set scope to All" variant="secondary" onPress={() => dispatch(setScope('all'))} />
+        )}
+        {hidingFilter === 'mechanicIds' && (
+          <Button label="Show everyone’s jobs" variant="secondary" onPress={() => dispatch(setMechanicIds([]))} />
+        )}
+        {isManager && <Button label="Create job" icon="add" onPress={() => navigation.navigate('JobEditor')} />}
+      </EmptyState>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingTop: spacing.lg },
+});

@@ -7,10 +7,15 @@ import { getDayTime } from '../../tests/support/schedule';
 import { JobQuickActions } from './JobQuickActions';
 
 // Each render of a card renders its quick actions, so their calls identify the rendered cards.
-jest.mock('./JobQuickActions', () => ({ JobQuickActions: jest.fn(jest.requireActual('./JobQuickActions').JobQuickActions) }));
+jest.mock('./JobQuickActions', () => ({
+  JobQuickActions: jest.fn(jest.requireActual('./JobQuickActions').JobQuickActions),
+}));
 
 const serviceItem = buildServiceItem();
-const job = buildJob({ collectionAt: getDayTime(0), serviceItems: [serviceItem, buildServiceItem({ done: true, position: 1 })] });
+const job = buildJob({
+  collectionAt: getDayTime(0),
+  serviceItems: [serviceItem, buildServiceItem({ done: true, position: 1 })],
+});
 
 const saveChange = (app, change) => act(() => app.getSession().sync.saveChanges([change]));
 

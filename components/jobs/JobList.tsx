@@ -4,6 +4,7 @@ import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-nativ
 import { buildScheduleItems, buildSearchItems, type JobListItem } from '../../domain/jobList';
 import { createSearchPredicate, findNoteExcerpt } from '../../domain/jobSearch';
 import { formatCount } from '../../domain/text';
+import { useSearchIndexing } from '../../hooks/useSearchIndexing';
 import { useAppSelector } from '../../hooks/useStore';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useToday } from '../../hooks/useToday';
@@ -38,6 +39,7 @@ export function JobList({ search }: JobListProps) {
   const paddingBottom = useBottomClearance();
   const listRef = useRef<FlatList<JobListItem>>(null);
   const [expandedGroups, setExpandedGroups] = useState({ earlier: false, later: false });
+  useSearchIndexing();
 
   const items = useMemo(
     () =>

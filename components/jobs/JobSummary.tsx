@@ -10,9 +10,6 @@ import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/theme';
 
-/** Uses no-break spaces, and a word joiner after each hyphen. */
-const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00a0').replaceAll('-', '-\u2060');
-
 interface JobSummaryProps extends VisibleJob {
   /** True under a heading that already names the day of `event`. */
   hasDayHeading?: boolean;
@@ -27,12 +24,16 @@ export function JobSummary({ job, event, hasDayHeading = false }: JobSummaryProp
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
-        <Text variant="detail" color="textSecondary" style={styles.events}>
+        <View style={styles.events}>
           <Text variant="detail" weight="semibold">
             {event && hasDayHeading ? formatEventTime(event) : formatEvent(event, today)}
           </Text>
-          {event && secondaryEvent && ` · ${preventLineBreaks(formatSecondaryEvent(secondaryEvent, event, today))}`}
-        </Text>
+          {event && secondaryEvent && (
+            <Text variant="detail" color="textSecondary">
+              {formatSecondaryEvent(secondaryEvent, event, today)}
+            </Text>
+          )}
+        </View>
         <StatusPill status={job.status} />
       </View>
       <View style={styles.row}>
@@ -51,7 +52,7 @@ export function JobSummary({ job, event, hasDayHeading = false }: JobSummaryProp
 const styles = StyleSheet.create({
   summary: { gap: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  events: { flex: 1 },
+  events: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   name: { flexShrink: 1 },
   number: { flexGrow: 1, flexShrink: 0 },
 });

@@ -23,7 +23,9 @@ test('a note is internal by default', async () => {
 
   await pressButton('Save note');
 
-  expect(app.listOutboxEntries()).toMatchObject([{ op: 'note.create', payload: { jobId: job.id, kind: 'internal', body: 'Rear hub is loose' } }]);
+  expect(app.listOutboxEntries()).toMatchObject([
+    { op: 'note.create', payload: { jobId: job.id, kind: 'internal', body: 'Rear hub is loose' } },
+  ]);
 });
 
 test('the Customer type saves a customer note', async () => {

@@ -18,9 +18,12 @@ import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { spacing, typography } from '../ui/theme';
+import { motion, spacing } from '../ui/theme';
 import { showToast } from '../ui/Toast';
 import { JobSheetSubtitle } from './JobSheetSubtitle';
+
+/** `autoFocus` would focus the input while the sheet is still below the screen. */
+const FOCUS_DELAY_MS = motion.durationMs + 100;
 
 const KIND_OPTIONS = [
   { value: 'internal', label: 'Internal' },
@@ -31,7 +34,7 @@ const KIND_TEXTS: Record<NoteKind, { placeholder: string; hint: string }> = {
   internal: { placeholder: 'What should the team know?', hint: 'Only your team sees this note.' },
   customer: {
     placeholder: 'What was said or agreed?',
-    hint: 'A record of contact with the customer. Saving it sends nothing to them.',
+    hint: 'Logs customer contact. Saving it sends nothing.',
   },
 };
 
@@ -53,7 +56,7 @@ function NoteForm({ jobId, onClose }: NoteComposerProps) {
   const saveChanges = useSaveChanges();
   const isJobDeleted = useJob(jobId) === undefined;
   const draft = useAppSelector((state) => state.drafts.notesByJobId[jobId]);
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: draft ?? EMPTY_DRAFT,
   });
@@ -63,6 +66,11 @@ function NoteForm({ jobId, onClose }: NoteComposerProps) {
   useEffect(() => {
     dispatch(body.trim() ? saveNoteDraft({ jobId, draft: { kind, body } }) : removeNoteDraft(jobId));
   }, [dispatch, jobId, kind, body]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setFocus('body'), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [setFocus]);
 
   const saveNote = handleSubmit(async (values) => {
     const entries = await saveChanges([{ op: 'note.create', payload: { jobId, noteId: createId(), ...values } }]);
@@ -77,38 +85,48 @@ function NoteForm({ jobId, onClose }: NoteComposerProps) {
     showToast({ variant: 'success', message: 'Note copied' });
   }
 
+  // The type and Save share a row, so that both stay above the keyboard of a small phone.
   return (
     <>
-      {isJobDeleted ? (
+      {isJobDeleted && (
         <Banner variant="warning" message="This job was deleted. Copy your note if you still need it." />
-      ) : (
-        <SegmentedControl
-          label="Note type"
-          options={KIND_OPTIONS}
-          value={kind}
-          onChange={(value) => setValue('kind', value)}
-        />
       )}
-      <FormTextField
-        control={control}
-        name="body"
-        label="Your note"
-        placeholder={KIND_TEXTS[kind].placeholder}
-        multiline
-        autoFocus
-      />
-      <View style={styles.hintRow}>
-        <Text variant="caption" color="textSecondary" style={styles.hint}>
-          {KIND_TEXTS[kind].hint}
-        </Text>
-        <Text variant="caption" color={characterCount > LIMITS.MAX_NOTE_LENGTH ? 'danger' : 'textSecondary'}>
+      <View>
+        <FormTextField
+          control={control}
+          name="body"
+          label="Your note"
+          placeholder={KIND_TEXTS[kind].placeholder}
+          multiline
+          style={styles.input}
+        />
+        <Text
+          variant="caption"
+          color={characterCount > LIMITS.MAX_NOTE_LENGTH ? 'danger' : 'textSecondary'}
+          style={styles.counter}
+        >
           {characterCount.toLocaleString()} / {LIMITS.MAX_NOTE_LENGTH.toLocaleString()}
         </Text>
       </View>
       {isJobDeleted ? (
         <Button label="Copy note" icon="copy-outline" disabled={characterCount === 0} onPress={copyNote} />
       ) : (
-        <Button label="Save note" isLoading={formState.isSubmitting} onPress={saveNote} />
+        <>
+          <View style={styles.actions}>
+            <View style={styles.kindControl}>
+              <SegmentedControl
+                label="Note type"
+                options={KIND_OPTIONS}
+                value={kind}
+                onChange={(value) => setValue('kind', value)}
+              />
+            </View>
+            <Button label="Save note" isLoading={formState.isSubmitting} onPress={saveNote} style={styles.saveButton} />
+          </View>
+          <Text variant="caption" color="textSecondary" aria-live="polite">
+            {KIND_TEXTS[kind].hint}
+          </Text>
+        </>
       )}
     </>
   );
@@ -125,12 +143,9 @@ export function NoteComposer({ jobId, onClose }: NoteComposerProps) {
 }
 
 const styles = StyleSheet.create({
-  // The height of two lines, so that the sheet does not move when the type changes.
-  hintRow: {
-    flexDirection: 'row',
-    gap: spacing.lg,
-    minHeight: 2 * typography.caption.lineHeight,
-    marginTop: -spacing.xs,
-  },
-  hint: { flex: 1 },
+  input: { minHeight: 88, maxHeight: 132 },
+  counter: { position: 'absolute', top: 0, right: 0 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  kindControl: { flexGrow: 2 },
+  saveButton: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import { Sheet } from '../ui/Sheet';
 const SCOPE_OPTIONS = [
   { scope: 'mechanic', icon: 'bicycle', description: 'By when bikes are collected' },
   { scope: 'customer', icon: 'storefront', description: 'By when customers bring bikes in' },
-  { scope: 'all', icon: 'layers', description: 'Either date, plus unscheduled jobs' },
+  { scope: 'all', icon: 'layers', description: 'Either date, or no date yet' },
 ] as const;
 
 interface ScopeSheetProps {

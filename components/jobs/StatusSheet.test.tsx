@@ -31,7 +31,9 @@ test('an option saves at once and closes the sheet', async () => {
 
   await pressButton(/^Collected, /);
 
-  expect(app.listOutboxEntries()).toMatchObject([{ op: 'status.change', payload: { jobId: job.id, from: 'booked', to: 'collected' } }]);
+  expect(app.listOutboxEntries()).toMatchObject([
+    { op: 'status.change', payload: { jobId: job.id, from: 'booked', to: 'collected' } },
+  ]);
   expect(screen.queryByLabelText('Change status')).toBeNull();
 });
 

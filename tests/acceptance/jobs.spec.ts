@@ -90,7 +90,9 @@ test('the seven quick actions fit one row of 44-point targets on a small phone',
   const { page } = await openDevice({ user: workshop.manager, viewport: { width: 360, height: 640 } });
 
   const actions = getCards(page).getByRole('button', { name: /^\w+$/ });
-  const boxes = await actions.evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().toJSON()));
+  const boxes = await actions.evaluateAll((elements) =>
+    elements.map((element) => element.getBoundingClientRect().toJSON()),
+  );
   expect(boxes).toHaveLength(7);
   expect(new Set(boxes.map(({ top }) => top)).size).toBe(1);
   expect(Math.min(...boxes.flatMap(({ width, height }) => [width, height]))).toBeGreaterThanOrEqual(44);

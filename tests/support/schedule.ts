@@ -2,4 +2,5 @@
 export const NOW = new Date(2027, 0, 12, 12);
 
 /** Returns a local time `dayOffset` days from NOW, as ISO 8601. */
-export const getDayTime = (dayOffset: number, hour = 9, minute = 30) => new Date(2027, 0, 12 + dayOffset, hour, minute).toISOString();
+export const getDayTime = (dayOffset: number, hour = 9, minute = 30) =>
+  new Date(2027, 0, 12 + dayOffset, hour, minute).toISOString();

@@ -92,7 +92,9 @@ export function PinPickerSheet({ request, onConfirm, onClose }: PinPickerSheetPr
           key={index}
           title={candidate.label}
           description={describeCandidate(candidate)}
-          leading={isAmbiguous && <MarkerBadge color={candidate === pin ? 'primary' : 'neutral'} text={`${index + 1}`} />}
+          leading={
+            isAmbiguous && <MarkerBadge color={candidate === pin ? 'primary' : 'neutral'} text={`${index + 1}`} />
+          }
           isSelected={candidate === pin}
           onPress={() => focusPin(candidate)}
         />

@@ -53,7 +53,7 @@ export interface JobSchedule {
   unscheduled: VisibleJob[];
 }
 
-const SCOPE_EVENT_KINDS: Record<Scope, JobEvent['kind'][]> = {
+export const SCOPE_EVENT_KINDS: Record<Scope, JobEvent['kind'][]> = {
   mechanic: ['collection'],
   customer: ['dropoff'],
   all: ['collection', 'dropoff'],

@@ -2,17 +2,13 @@ import { useMemo, useState } from 'react';
 import { type LayoutChangeEvent, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { fitCamera } from '../../domain/map/camera';
-import type { Coordinates } from '../../domain/map/coordinates';
+import { fitCamera, type MapFocus } from '../../domain/map/camera';
 import type { MapViewProps } from '../../services/map';
 import { useTheme } from '../ui/theme';
 
 /** Keeps the outermost markers whole. */
 const FIT_MARGIN = { horizontal: 56, vertical: 32 };
 const NO_PADDING = { top: 0, bottom: 0 };
-
-/** `fit` zooms to show every location. `center` keeps the zoom level. */
-export type MapFocus = { kind: 'fit'; locations: readonly Coordinates[] } | { kind: 'center'; location: Coordinates };
 
 interface MapCanvasProps extends Pick<MapViewProps, 'markers' | 'path' | 'onPress'> {
   /** The map moves each time that it receives a new object. Null leaves it where it is. */

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { type Coordinates, getCoordinates } from '../../domain/map/coordinates';
+import type { Coordinates } from '../../domain/map/coordinates';
 import { describeCandidate } from '../../domain/map/geocodeCandidates';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectJobs } from '../../store/selectors';
+import { useServiceArea } from '../../hooks/useServiceArea';
 import type { GeocodeCandidate } from '../../types/api.generated';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -14,7 +13,8 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { createThemedStyles, radii } from '../ui/theme';
 import { buildBadgeMarker } from './buildBadgeMarker';
-import { MapCanvas, type MapFocus } from './MapCanvas';
+import { MapCanvas } from './MapCanvas';
+import type { MapFocus } from '../../domain/map/camera';
 import { MarkerBadge } from './MarkerBadge';
 import { UseMyLocationButton } from './UseMyLocationButton';
 
@@ -45,14 +45,12 @@ export function PinPickerSheet({ request, onConfirm, onClose }: PinPickerSheetPr
   const { reason, address, candidates, initialPin } = request;
   const styles = useStyles();
   const hasMap = useServices().map.MapView !== null;
-  const jobs = useAppSelector(selectJobs);
+  const serviceArea = useServiceArea();
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
   const [pin, setPin] = useState(initialPin);
   const [focus, setFocus] = useState<MapFocus>(() => {
     if (candidates.length > 0) return { kind: 'fit', locations: candidates };
-    if (initialPin) return { kind: 'fit', locations: [initialPin] };
-    // The pins of other jobs outline the area that the workshop serves.
-    return { kind: 'fit', locations: jobs?.getAll().flatMap((job) => getCoordinates(job) ?? []) ?? [] };
+    return { kind: 'fit', locations: initialPin ? [initialPin] : serviceArea };
   });
 
   function focusPin(coordinates: Coordinates) {

@@ -6,7 +6,10 @@ export interface Camera {
   zoom?: number;
 }
 
-export interface Size {
+/** `fit` zooms to show every location. `center` keeps the zoom level. */
+export type MapFocus = { kind: 'fit'; locations: readonly Coordinates[] } | { kind: 'center'; location: Coordinates };
+
+interface Size {
   width: number;
   height: number;
 }

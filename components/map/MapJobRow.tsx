@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatEvent, formatEventTime } from '../../domain/jobEventFormat';
+import type { VisibleJob } from '../../domain/jobFilters';
+import { formatDistance } from '../../domain/map/coordinates';
+import { STATUS_LABELS } from '../../domain/status';
+import { useDistanceUnit } from '../../hooks/useDistanceUnit';
+import { useCustomer } from '../../hooks/useStore';
+import { useToday } from '../../hooks/useToday';
+import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+import { spacing, STATUS_APPEARANCE } from '../ui/theme';
+import { MarkerBadge } from './MarkerBadge';
+
+export interface MapListItem extends VisibleJob {
+  stopNumber?: number;
+  distanceMeters?: number;
+}
+
+interface MapJobRowProps {
+  item: MapListItem;
+  onPress: () => void;
+}
+
+export function MapJobRow({ item: { job, event, stopNumber, distanceMeters }, onPress }: MapJobRowProps) {
+  const customer = useCustomer(job.customerId);
+  const today = useToday();
+  const unit = useDistanceUnit();
+  const distance = distanceMeters === undefined ? undefined : formatDistance(distanceMeters, unit);
+  // The title of a route names its day.
+  const eventText = event && stopNumber ? formatEventTime(event) : formatEvent(event, today);
+  const address = job.address || 'No address';
+  const labelParts = [stopNumber && `Stop ${stopNumber}`, customer?.name, STATUS_LABELS[job.status], eventText, address];
+
+  return (
+    <Pressable aria-label={[...labelParts, distance].filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+      <MarkerBadge {...STATUS_APPEARANCE[job.status]} text={stopNumber?.toString()} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Text weight="semibold" numberOfLines={1} style={styles.text}>
+            {customer?.name}
+          </Text>
+          {distance && (
+            <Text variant="detail" weight="semibold" color="primary">
+              {distance}
+            </Text>
+          )}
+        </View>
+        <Text variant="caption" color="textSecondary" numberOfLines={stopNumber ? 1 : 2}>
+          {eventText} · {address}
+        </Text>
+      </View>
+      {!distance && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 10,
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

@@ -33,6 +33,8 @@ export type StackParamList = {
   TemplateEditor: { templateId?: string };
 
   Workload: undefined;
+  /** A null `userId` is Unassigned. `day` is the start of a local day, in epoch milliseconds. */
+  WorkloadJobs: { userId: string | null; day?: number };
 
   CustomerImport: undefined;
   DataExport: undefined;

@@ -56,6 +56,7 @@ export function listWorkloadJobs(openJobs: readonly Job[], userId: string | null
     .sort((first, second) => first.event.time - second.event.time);
 }
 
-export const getWeekDays = (days: readonly DayLoad[], weekIndex: number) => days.slice(weekIndex * 7, weekIndex * 7 + 7);
+export const getWeekDays = (days: readonly DayLoad[], weekIndex: number) =>
+  days.slice(weekIndex * 7, weekIndex * 7 + 7);
 
 export const getMaxJobCount = (days: readonly DayLoad[]) => Math.max(...days.map(({ jobCount }) => jobCount));

@@ -42,7 +42,11 @@ export function WorkloadJobsScreen({ navigation, route }: StackScreenProps<'Work
         renderItem={({ item }) => <WorkloadJobCard {...item} onReassign={() => setReassignedJobId(item.job.id)} />}
         contentContainerStyle={[styles.content, { paddingBottom }]}
         ListEmptyComponent={
-          <EmptyState icon="checkmark-done" title="No jobs here" message="Pick another day or mechanic to see their jobs.">
+          <EmptyState
+            icon="checkmark-done"
+            title="No jobs here"
+            message="Pick another day or mechanic to see their jobs."
+          >
             <Button label="Back to workload" variant="secondary" onPress={() => navigation.goBack()} />
           </EmptyState>
         }

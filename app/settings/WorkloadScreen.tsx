@@ -1,8 +1,11 @@
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Text } from '../../components/ui/Text';
 import { spacing } from '../../components/ui/theme';
 import { useBottomClearance } from '../../components/ui/useBottomClearance';
@@ -14,9 +17,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { selectActiveMembers, selectOpenJobs } from '../../store/selectors';
 import type { StackScreenProps } from '../navigation/routes';
-import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { ScrollScreen } from '../../components/ui/ScrollScreen';
 
 const WEEKDAY_HEADER_INDEX = 1;
 
@@ -33,7 +33,11 @@ export function WorkloadScreen({ navigation }: StackScreenProps<'Workload'>) {
   if (openJobs.length === 0) {
     return (
       <ScrollScreen header={header}>
-        <EmptyState icon="bar-chart" title="No open jobs" message="Book a job to see how the next 14 days are shared out.">
+        <EmptyState
+          icon="bar-chart"
+          title="No open jobs"
+          message="Book a job to see how the next 14 days are shared out."
+        >
           <Button label="Create job" icon="add" onPress={() => navigation.navigate('JobEditor')} />
         </EmptyState>
       </ScrollScreen>
@@ -42,7 +46,10 @@ export function WorkloadScreen({ navigation }: StackScreenProps<'Workload'>) {
 
   return (
     <Screen header={header}>
-      <ScrollView stickyHeaderIndices={[WEEKDAY_HEADER_INDEX]} contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScrollView
+        stickyHeaderIndices={[WEEKDAY_HEADER_INDEX]}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         <WorkloadChart days={totals} weekIndex={weekIndex} onSelectWeek={setWeekIndex} />
         <WeekdayHeader days={getWeekDays(totals, weekIndex)} />
         <View style={styles.mechanics}>

@@ -27,7 +27,8 @@ export function JobCallout({ job, event, markerJobs, userCoordinates, onSelectJo
   const { openDirections } = useJobActions();
   const unit = useDistanceUnit();
   const coordinates = getCoordinates(job);
-  const distance = coordinates && userCoordinates && formatDistance(getDistanceMeters(userCoordinates, coordinates), unit);
+  const distance =
+    coordinates && userCoordinates && formatDistance(getDistanceMeters(userCoordinates, coordinates), unit);
   const index = markerJobs.findIndex(({ id }) => id === job.id);
 
   function selectAdjacentJob(offset: number) {
@@ -39,7 +40,12 @@ export function JobCallout({ job, event, markerJobs, userCoordinates, onSelectJo
       {markerJobs.length > 1 && (
         <>
           <View style={styles.pager}>
-            <IconButton icon="chevron-back" label="Previous job" variant="plain" onPress={() => selectAdjacentJob(-1)} />
+            <IconButton
+              icon="chevron-back"
+              label="Previous job"
+              variant="plain"
+              onPress={() => selectAdjacentJob(-1)}
+            />
             <Text variant="detail" weight="medium" style={styles.pagerLabel}>
               Job {index + 1} of {markerJobs.length} at this address
             </Text>

@@ -5,9 +5,9 @@ import { sortByFirstEvent } from '../../domain/jobFilters';
 import { getLocationKey, groupByLocation, splitByPin } from '../../domain/map/jobLocations';
 import type { MapContent } from '../../hooks/useMapContent';
 import { useMapSelection } from '../../hooks/useMapSelection';
+import { useServiceArea } from '../../hooks/useServiceArea';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCustomers } from '../../store/selectors';
-import { useServiceArea } from '../../hooks/useServiceArea';
 import { selectJobFilters } from '../../store/slices/filters';
 import { Banner } from '../ui/Banner';
 import { radii, sizes, spacing } from '../ui/theme';
@@ -98,7 +98,9 @@ export function JobMap({ content, jobRequest }: JobMapProps) {
     return (
       <>
         {controls}
-        {jobs.length === 0 && <Banner variant="info" message="No jobs in this range. Change the filters to see more." />}
+        {jobs.length === 0 && (
+          <Banner variant="info" message="No jobs in this range. Change the filters to see more." />
+        )}
         <LocationBanner status={userLocation.status} />
       </>
     );

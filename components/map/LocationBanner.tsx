@@ -15,5 +15,7 @@ export function LocationBanner({ status }: LocationBannerProps) {
   const { location } = useServices();
   const message = MESSAGES[status];
   if (!message) return null;
-  return <Banner variant="info" message={message} action={{ label: 'Settings', onPress: () => location.openSettings() }} />;
+  return (
+    <Banner variant="info" message={message} action={{ label: 'Settings', onPress: () => location.openSettings() }} />
+  );
 }

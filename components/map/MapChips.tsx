@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { DATE_RANGES, SCOPE_LABELS } from '../../domain/jobFilters';
 import { listMechanicOptions } from '../../domain/mechanicOptions';
+import { formatCount } from '../../domain/text';
 import type { MapContent } from '../../hooks/useMapContent';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectActiveMembers, selectUserId } from '../../store/selectors';
@@ -12,7 +13,6 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Sheet } from '../ui/Sheet';
 import { createThemedStyles, radii, spacing } from '../ui/theme';
-import { formatCount } from '../../domain/text';
 
 /** Returns "Today · All", or names each filter that narrows the range: "Today · Customer · Me". */
 function useFilterSummary(): string {
@@ -37,7 +37,12 @@ export function MapChips({ content: { jobs, unpinnedCount, userLocation, list, s
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row} contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.chips}
+      >
         <Chip
           icon="options-outline"
           label={filterSummary}

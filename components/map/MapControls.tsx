@@ -12,7 +12,11 @@ interface MapControlsProps {
   onShowUser: (coordinates: Coordinates) => void;
 }
 
-export function MapControls({ content: { userLocation, list, setListKind }, onShowOverview, onShowUser }: MapControlsProps) {
+export function MapControls({
+  content: { userLocation, list, setListKind },
+  onShowOverview,
+  onShowUser,
+}: MapControlsProps) {
   const { status, coordinates } = userLocation;
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.leading } as const;
 

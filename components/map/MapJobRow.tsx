@@ -31,7 +31,13 @@ export function MapJobRow({ item: { job, event, stopNumber, distanceMeters }, on
   // The title of a route names its day.
   const eventText = event && stopNumber ? formatEventTime(event) : formatEvent(event, today);
   const address = job.address || 'No address';
-  const labelParts = [stopNumber && `Stop ${stopNumber}`, customer?.name, STATUS_LABELS[job.status], eventText, address];
+  const labelParts = [
+    stopNumber && `Stop ${stopNumber}`,
+    customer?.name,
+    STATUS_LABELS[job.status],
+    eventText,
+    address,
+  ];
 
   return (
     <Pressable aria-label={[...labelParts, distance].filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>

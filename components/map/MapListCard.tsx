@@ -11,7 +11,8 @@ export function MapListCard({ list, ...cardProps }: MapListCardProps) {
     case 'route':
       return <RouteCard route={list.route} {...cardProps} />;
     case 'nearby': {
-      const subtitle = list.jobs.length > 0 ? 'Straight-line distance from you' : 'No job with a pin matches the filters.';
+      const subtitle =
+        list.jobs.length > 0 ? 'Straight-line distance from you' : 'No job with a pin matches the filters.';
       return <JobListCard title="Nearby jobs" subtitle={subtitle} items={list.jobs} {...cardProps} />;
     }
     case 'unpinned': {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
+import type { MapFocus } from '../../domain/map/camera';
 import type { Coordinates } from '../../domain/map/coordinates';
 import { describeCandidate } from '../../domain/map/geocodeCandidates';
 import { useServiceArea } from '../../hooks/useServiceArea';
@@ -14,7 +15,6 @@ import { Text } from '../ui/Text';
 import { createThemedStyles, radii } from '../ui/theme';
 import { buildBadgeMarker } from './buildBadgeMarker';
 import { MapCanvas } from './MapCanvas';
-import type { MapFocus } from '../../domain/map/camera';
 import { MarkerBadge } from './MarkerBadge';
 import { UseMyLocationButton } from './UseMyLocationButton';
 

@@ -47,7 +47,11 @@ export function MechanicLoadCard({ mechanic, weekIndex, maxJobCount, onOpenJobs 
   return (
     <Card isPadded={false}>
       <Pressable aria-label={`${name}, ${total}`} onPress={() => onOpenJobs()} style={styles.header}>
-        {userId === null ? <IconTile icon="person-outline" color="warning" size={26} /> : <Avatar name={name} size={26} />}
+        {userId === null ? (
+          <IconTile icon="person-outline" color="warning" size={26} />
+        ) : (
+          <Avatar name={name} size={26} />
+        )}
         <Text weight="semibold" numberOfLines={1} style={styles.name}>
           {name}
         </Text>

@@ -21,7 +21,11 @@ export function WeekdayHeader({ days }: WeekdayHeaderProps) {
         const isToday = isSameDay(day, today);
         return (
           <View key={day} style={styles.column}>
-            <Text variant="actionLabel" color={isToday ? 'primary' : 'textSecondary'} maxFontSizeMultiplier={maxFontScales.compact}>
+            <Text
+              variant="actionLabel"
+              color={isToday ? 'primary' : 'textSecondary'}
+              maxFontSizeMultiplier={maxFontScales.compact}
+            >
               {isToday ? 'Today' : formatWeekday(day)}
             </Text>
             <Text weight="semibold" color={isToday ? 'primary' : 'text'} maxFontSizeMultiplier={maxFontScales.compact}>

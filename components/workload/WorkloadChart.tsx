@@ -40,7 +40,12 @@ export function WorkloadChart({ days, weekIndex, onSelectWeek }: WorkloadChartPr
             onPress={() => onSelectWeek(index)}
             style={[styles.week, isSelected && styles.selectedWeek]}
           >
-            <Text variant="detail" weight="semibold" color={isSelected ? 'primary' : 'textSecondary'} style={styles.title}>
+            <Text
+              variant="detail"
+              weight="semibold"
+              color={isSelected ? 'primary' : 'textSecondary'}
+              style={styles.title}
+            >
               {title}
             </Text>
             <View style={styles.columns}>

@@ -28,6 +28,8 @@ import { RecoveryCodeScreen } from '../settings/RecoveryCodeScreen';
 import { SyncStatusScreen } from '../settings/SyncStatusScreen';
 import { TemplateEditorScreen } from '../settings/TemplateEditorScreen';
 import { TemplatesScreen } from '../settings/TemplatesScreen';
+import { WorkloadJobsScreen } from '../settings/WorkloadJobsScreen';
+import { WorkloadScreen } from '../settings/WorkloadScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -62,6 +64,8 @@ export function StackNavigator() {
           {/* Organization settings. A demotion removes these routes, which closes any that is open. */}
           {isManager && (
             <Stack.Group>
+              <Stack.Screen name="Workload" component={WorkloadScreen} />
+              <Stack.Screen name="WorkloadJobs" component={WorkloadJobsScreen} />
               <Stack.Screen name="Members" component={MembersScreen} />
               <Stack.Screen name="OrganizationSettings" component={OrganizationSettingsScreen} />
               <Stack.Screen name="CustomerImport" component={CustomerImportScreen} />

@@ -46,3 +46,9 @@ test('directions without a pin lead to the encoded address', async () => {
 
   expect(openUrl).toHaveBeenCalledWith(`${DIRECTIONS_URL}Caf%C3%A9%20%232%20%26%20Co`);
 });
+
+test('an email address cannot add parameters to the mailto URL', async () => {
+  await links.openEmail('nora@example.com?subject=Hi');
+
+  expect(openUrl).toHaveBeenCalledWith('mailto:nora@example.com%3Fsubject%3DHi');
+});

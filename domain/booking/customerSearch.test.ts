@@ -1,0 +1,61 @@
+import { buildCustomer } from '../../tests/support/builders';
+import { EntityTable } from '../entityTable';
+import { buildCustomerIndex, findCustomerByPhone, getIndexLetter, searchCustomers } from './customerSearch';
+
+const buildIndex = (...customers) => buildCustomerIndex(EntityTable.fromEntities(customers.map(buildCustomer)));
+const listNames = (entries) => entries.map(({ customer }) => customer.name);
+
+test('the index is alphabetical, ignoring case and accents', () => {
+  const index = buildIndex({ name: 'Zoe' }, { name: 'Émile' }, { name: 'dana' }, { name: 'Fred' });
+
+  expect(listNames(index)).toEqual(['dana', 'Émile', 'Fred', 'Zoe']);
+});
+
+test.each([
+  ['Émile', 'E'],
+  ['3 Peaks Tours', '#'],
+  ['Юлия', 'Ю'],
+])('"%s" is listed under %s', (name, expectedLetter) => {
+  const [entry] = buildIndex({ name });
+
+  expect(getIndexLetter(entry)).toBe(expectedLetter);
+});
+
+test.each(['ZOE', 'brien zoë', 'O’Brien', '8025550142', '(802) 555', 'zoe@example.com', 'quarry'])(
+  'the query "%s" finds the customer',
+  (query) => {
+    const index = buildIndex(
+      { name: "Zoë O'Brien", phone: '802-555-0142', email: 'zoe@example.com', address: '12 Quarry Lane' },
+      { name: 'Daniel Cho' },
+    );
+
+    expect(listNames(searchCustomers(index, query))).toEqual(["Zoë O'Brien"]);
+  },
+);
+
+test('a customer must match every term', () => {
+  const index = buildIndex({ name: 'Nora Whitfield' }, { name: 'Nora Cho' });
+
+  expect(listNames(searchCustomers(index, 'nora w'))).toEqual(['Nora Whitfield']);
+});
+
+test('a match at the start of a name precedes other matches', () => {
+  const index = buildIndex({ name: 'Adam', address: '3 Hill Road' }, { name: 'Ben Churchill' }, { name: 'Zoe Hill' });
+
+  expect(listNames(searchCustomers(index, 'hill'))).toEqual(['Zoe Hill', 'Adam', 'Ben Churchill']);
+});
+
+test.each([
+  ['(802) 555-0142', '+1 802 555 0142'],
+  ['+44 20 7946 0958', '020 7946 0958'],
+])('the stored number %s is found as %s', (phone, typedPhone) => {
+  expect(findCustomerByPhone(buildIndex({ phone }), typedPhone)).toMatchObject({ phone });
+});
+
+test.each([
+  ['(802) 555-0142', '0142'],
+  ['(802) 555-0142', '(603) 555-0142'],
+  ['', '(802) 555-0142'],
+])('the stored number "%s" is not found as %s', (phone, typedPhone) => {
+  expect(findCustomerByPhone(buildIndex({ phone }), typedPhone)).toBeUndefined();
+});

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -11,6 +10,7 @@ import {
 } from '../domain/booking/customerForm';
 import { useAddressPin } from './useAddressPin';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useScreenAction } from './useScreenAction';
 
 /** Resolves to false when nothing was saved. */
 export type SaveHandler<Values> = (values: Values, location: PinnedAddress) => Promise<boolean>;
@@ -19,11 +19,9 @@ export type SaveHandler<Values> = (values: Values, location: PinnedAddress) => P
 export function useEditorSubmit<Values extends CustomerFormValues>(onSave: SaveHandler<Values>) {
   const navigation = useNavigation();
   const { handleSubmit, setValue } = useFormContext<CustomerFormInput, unknown, Values>();
-  const { isDirty, isSubmitting } = useFormState();
+  const { isDirty } = useFormState();
   const { skipConfirmation } = useDiscardConfirmation(isDirty);
   const { resolvePin, pinPicker } = useAddressPin();
-  // A second tap can arrive before the render that disables Save, or while the screen slides away.
-  const isLockedRef = useRef(false);
 
   async function geocodeAddress(address: string): Promise<PinnedAddress | null> {
     const pin = await resolvePin(address);
@@ -35,23 +33,19 @@ export function useEditorSubmit<Values extends CustomerFormValues>(onSave: SaveH
   }
 
   async function saveValues(values: Values): Promise<void> {
-    if (isLockedRef.current) return;
-    isLockedRef.current = true;
     const location = getKnownPin(values.address, values.pinnedAddress) ?? (await geocodeAddress(values.address));
     // The user can discard the form while the geocoder answers.
-    if (location && navigation.isFocused() && (await onSave(values, location))) {
-      skipConfirmation();
-      navigation.goBack();
-    } else {
-      isLockedRef.current = false;
-    }
+    if (!location || !navigation.isFocused()) return;
+    if (!(await onSave(values, location))) return;
+    skipConfirmation();
+    navigation.goBack();
   }
 
-  function submitForm(): Promise<void> {
+  const [submitForm, isSubmitting] = useScreenAction(() => {
     // An invalid field scrolls into view when it gains focus, so it must not have the focus already.
     Keyboard.dismiss();
     return handleSubmit(saveValues)();
-  }
+  });
 
   return { submitForm, isSubmitting, pinPicker };
 }

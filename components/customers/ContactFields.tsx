@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
@@ -19,9 +18,7 @@ function KnownPhoneBanner({ label, onPress }: KnownPhoneAction) {
   const phone = useWatch<CustomerFormInput, 'contact.phone'>({ name: 'contact.phone' });
   const index = useAppSelector(selectCustomerIndex);
   const customer = useMemo(() => findCustomerByPhone(index, phone), [index, phone]);
-  // While the saved form slides away, its number belongs to the customer that it created.
-  const isFocused = useIsFocused();
-  if (!customer || !isFocused) return null;
+  if (!customer) return null;
   return (
     <Banner
       variant="warning"

@@ -58,7 +58,10 @@ export function EditorLayout<Values extends CustomerFormValues>(props: EditorLay
           />
         }
       >
-        <View style={[styles.form, isSubmitting && styles.locked]}>{children}</View>
+        {/* Flattening this view after a submit would move its children, and take the focus from an invalid one. */}
+        <View collapsable={false} style={[styles.form, isSubmitting && styles.locked]}>
+          {children}
+        </View>
       </ScrollScreen>
       {pinPicker}
     </>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../contexts/ServicesContext';
 import { formatCount } from '../../domain/text';
 import type { Customer } from '../../domain/types';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectJobs } from '../../store/selectors';
@@ -13,6 +14,7 @@ export function useDeleteCustomer(): (customer: Customer) => Promise<void> {
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const jobs = useAppSelector(selectJobs);
+  const confirmAction = useConfirmation();
   const saveChanges = useSaveChanges();
 
   return async ({ id, name }) => {
@@ -27,10 +29,10 @@ export function useDeleteCustomer(): (customer: Customer) => Promise<void> {
       return;
     }
 
-    const isConfirmed = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: 'Delete this customer?',
       message: `${name} will be removed for everyone in the organization. This cannot be undone.`,
-      buttons: [{ label: 'Delete', value: true, isDestructive: true }],
+      confirmLabel: 'Delete',
     });
     if (!isConfirmed || !(await saveChanges([{ op: 'customer.delete', payload: { customerId: id } }]))) return;
     showToast({ variant: 'success', message: 'Customer deleted' });

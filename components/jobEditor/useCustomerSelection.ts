@@ -21,8 +21,10 @@ export function useCustomerSelection(isNewJob: boolean) {
     setValue('customerId', prefill.customerId, AS_USER_EDIT);
     setValue('contact', prefill.contact, AS_USER_EDIT);
     if (getValues('bike').trim() === '') setValue('bike', prefill.bike, AS_USER_EDIT);
-    if (getValues('address').trim() === '') {
-      setValue('address', prefill.address, AS_USER_EDIT);
+    if (getValues('address').trim() !== '') return;
+    setValue('address', prefill.address, AS_USER_EDIT);
+    // A pin that was placed for this job is kept for the same address.
+    if (getValues('pinnedAddress')?.address !== prefill.address) {
       setValue('pinnedAddress', prefill.pinnedAddress, AS_USER_EDIT);
     }
   }

@@ -27,7 +27,10 @@ async function editRequirements(page: Page, requirements: string) {
   await getButton(page, 'Save job').waitFor({ state: 'detached' });
 }
 
-test('check 1: job #1 with collection today appears under Today in Mechanic scope', async ({ workshop, openDevice }) => {
+test('check 1: job #1 with collection today appears under Today in Mechanic scope', async ({
+  workshop,
+  openDevice,
+}) => {
   const { page } = await openDevice({ user: workshop.manager });
   await getButton(page, 'Scope All').click();
   await page.getByRole('radio', { name: /^Mechanic/ }).click();

@@ -16,6 +16,7 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const MIGRATIONS_TABLE = 'drizzle.__drizzle_migrations';
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const TCP_KEEP_ALIVE_DELAY_MS = 30_000;
 /** The planner overestimates batched index lookups, and then starts workers or a compiler that cost more than they save. */
@@ -31,6 +32,20 @@ export function getClientConfig(databaseUrl: string): pg.ClientConfig {
   };
 }
 
+/** Drizzle's own `transaction` never releases a connection on which BEGIN fails, so outages would exhaust the pool. */
+function createDatabase(pool: pg.Pool): Database {
+  const database = drizzle(pool, DRIZZLE_OPTIONS);
+  database.transaction = async (runQueries, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(runQueries, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
+}
+
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
   const pool = new pg.Pool({ ...getClientConfig(databaseUrl), onConnect: (client) => client.query(SESSION_SETTINGS) });
   // An 'error' event without a listener ends the process. The pool listens to its idle clients only.
@@ -44,7 +59,7 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     const { message, code } = error as NodeJS.ErrnoException;
     throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`, { cause: error });
   }
-  return drizzle(pool, { casing: 'snake_case' });
+  return createDatabase(pool);
 }
 
 /** Returns a getter that builds the query once per database, for queries on which building costs more than running. */

@@ -9,8 +9,9 @@ import { listMembers } from '../members/members.queries.js';
 import { deactivateMember } from '../members/members.service.js';
 import { organizations } from '../organizations/organizations.tables.js';
 import { appendChanges } from '../sync/changeLog.service.js';
-import { lockAccount, lockUserOrganizations } from './accounts.service.js';
+import { lockUserOrganizations } from './accounts.service.js';
 import { users } from './accounts.tables.js';
+import { lockAccount } from './lockAccount.js';
 
 const DELETED_USER_NAME = 'Former member';
 

@@ -14,9 +14,11 @@ import {
   createOrganization,
 } from '../../../tests/support/access.js';
 import { createMember, createUser } from '../../../tests/support/actors.js';
+import { waitForBlockedQueries } from '../../../tests/support/locks.js';
 import { createSyncClient } from '../../../tests/support/operations.js';
 import { PASSWORD, registerAccount, submitForm } from '../../../tests/support/signIn.js';
 import { startTestServer } from '../../../tests/support/testServer.js';
+import { lockOrganization } from '../organizations/access.service.js';
 import { organizations } from '../organizations/organizations.tables.js';
 import { users } from './accounts.tables.js';
 
@@ -69,6 +71,24 @@ test('the email can register again', async () => {
   await deleteAccount(account);
 
   await submitForm(server, 'register', { displayName: 'Alex', email: account.email, password: PASSWORD }).expect(200);
+});
+
+test('an organization cannot be created while its creator is being deleted', async () => {
+  const { account, orgId } = await registerManager();
+
+  const requests = await database.transaction(async (transaction) => {
+    await lockOrganization(transaction, orgId);
+    const deletion = deleteAccount(account).then(({ status }) => status);
+    await waitForBlockedQueries(server, 1);
+    const creation = account.api
+      .post('/orgs')
+      .send({ name: 'Harbour Wheels' })
+      .then(({ status }) => status);
+    await waitForBlockedQueries(server, 2);
+    return [deletion, creation];
+  });
+
+  expect(await Promise.all(requests)).toEqual([204, 401]);
 });
 
 describe('the only member', () => {

@@ -5,7 +5,6 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../core/context.js';
 import type { Queryable } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
-import { tokens } from '../auth/auth.tables.js';
 import { generateRecoveryCode, hashPassword, hashRecoveryCode, verifyPassword } from '../auth/credentials.js';
 import { revokeUserTokens } from '../auth/sessions.service.js';
 import type { Caller } from '../auth/tokens.service.js';
@@ -15,6 +14,7 @@ import { listUserOrganizations } from '../organizations/organizations.service.js
 import { appendChanges } from '../sync/changeLog.service.js';
 import { users } from './accounts.tables.js';
 import type { Account, ProfileChanges } from './accounts.validation.js';
+import { lockAccount } from './lockAccount.js';
 
 interface PasswordConfirmation {
   /** Name of the request field that holds `password`. */
@@ -31,16 +31,6 @@ export async function getAccount(database: Queryable, userId: string): Promise<A
     user: { id, email: authSubject, displayName, phone, createdAt: createdAt.toISOString() },
     organizations: await listUserOrganizations(database, userId),
   };
-}
-
-/**
- * Serializes changes to one account; take it before any organization lock.
- * Throws when the previous lock holder revoked the caller's token, as account deletion does.
- */
-export async function lockAccount(transaction: Queryable, { userId, tokenId }: Caller): Promise<void> {
-  await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
-  const tokenCount = await transaction.$count(tokens, eq(tokens.id, tokenId));
-  if (tokenCount === 0) throw new ApiError('UNAUTHENTICATED', 'bearer token was revoked during the request');
 }
 
 /** Locks each organization that has or had the user as a member. Locking in id order prevents a deadlock. */

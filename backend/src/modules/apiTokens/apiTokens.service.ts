@@ -4,7 +4,7 @@ import { and, desc, eq } from 'drizzle-orm';
 
 import type { Queryable } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
-import { lockAccount } from '../accounts/accounts.service.js';
+import { lockAccount } from '../accounts/lockAccount.js';
 import { tokens } from '../auth/auth.tables.js';
 import { type Caller, generateSecret, hashSecret } from '../auth/tokens.service.js';
 import {

@@ -5,7 +5,7 @@ import { and, desc, eq, gt, isNull, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
 import { LIMITS, type Role } from '../../core/rules.js';
-import { lockAccount } from '../accounts/accounts.service.js';
+import { lockAccount } from '../accounts/lockAccount.js';
 import { generateReadableCode, normalizeReadableCode } from '../auth/readableCodes.js';
 import type { Caller } from '../auth/tokens.service.js';
 import { memberships } from '../members/members.tables.js';

@@ -12,6 +12,6 @@ export const organizationRoutes = [
     body: organizationFieldsSchema.pick({ name: true }),
     status: 201,
     result: userOrganizationSchema,
-    handle: ({ context, caller, body }) => createOrganization(context.database, caller.userId, body.name),
+    handle: ({ context, caller, body }) => createOrganization(context.database, caller, body.name),
   }),
 ];

@@ -3,6 +3,8 @@ import assert from 'node:assert';
 import { and, eq } from 'drizzle-orm';
 
 import type { Queryable } from '../../core/database.js';
+import { lockAccount } from '../accounts/lockAccount.js';
+import type { Caller } from '../auth/tokens.service.js';
 import { memberships } from '../members/members.tables.js';
 import { appendChanges } from '../sync/changeLog.service.js';
 import { organizations } from './organizations.tables.js';
@@ -23,8 +25,10 @@ export async function listUserOrganizations(database: Queryable, userId: string)
   return rows.map(({ organization, role }) => ({ ...toOrganization(organization), role }));
 }
 
-export function createOrganization(database: Queryable, userId: string, name: string): Promise<UserOrganization> {
+export function createOrganization(database: Queryable, caller: Caller, name: string): Promise<UserOrganization> {
+  const { userId } = caller;
   return database.transaction(async (transaction) => {
+    await lockAccount(transaction, caller);
     const [organization] = await transaction.insert(organizations).values({ name, createdBy: userId }).returning();
     assert(organization);
     await transaction.insert(memberships).values({ orgId: organization.id, userId, role: 'manager' });

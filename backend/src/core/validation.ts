@@ -9,7 +9,10 @@ export function createTextSchema(limitName: LimitName) {
   return z
     .string()
     .trim()
-    .max(limit, { abort: true, error: ({ input }) => `length ${String(input).length} exceeds ${limitName} ${limit}` })
+    .max(limit, {
+      abort: true,
+      error: ({ input }) => `length ${(input as string).length} exceeds ${limitName} ${limit}`,
+    })
     .refine((text) => !text.includes('\0'), 'contains a NUL character')
     .refine((text) => text.isWellFormed(), 'contains an unpaired surrogate');
 }
@@ -28,8 +31,8 @@ export const longitudeSchema = z.number().min(-180).max(180);
 /** An ISO 8601 date-time, normalized to UTC so that equal instants are equal strings. */
 export const dateTimeSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine((text) => text >= '1900' && text < '3000', { error: 'year must be from 1900 to 2999', abort: true })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  .refine((text) => text >= '1900' && text < '3000', 'year must be from 1900 to 2999');
 
 export const organizationParamsSchema = z.object({ orgId: idSchema });
 

@@ -1,5 +1,8 @@
 import type { ColumnMapping } from './customerImport.validation.js';
 
+/** The header is among this many rows at the top of the file. */
+export const HEADER_SEARCH_ROWS = 20;
+
 /** Header terms in the form that `normalizeHeader` returns. The first matching kind wins. */
 const TERMS_BY_KIND = {
   firstName: 'first|firstname|fname|givenname|forename|vorname|prenom|voornaam',
@@ -58,6 +61,8 @@ export function detectColumnKind(header: string): ColumnKind | undefined {
   const normalizedHeader = normalizeHeader(header.slice(0, MAX_HEADER_LENGTH));
   return HEADER_PATTERNS.find(({ pattern }) => pattern.test(normalizedHeader))?.kind;
 }
+
+export const countKnownHeaders = (headers: string[]) => new Set(headers.map(detectColumnKind).filter(Boolean)).size;
 
 export function detectMapping(columns: Column[]): ColumnMapping {
   const getRank = (column: Column) => Number(SECONDARY_HEADER.test(column.header.slice(0, MAX_HEADER_LENGTH)));

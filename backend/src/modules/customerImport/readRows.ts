@@ -1,9 +1,12 @@
+import { isAscii } from 'node:buffer';
+
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
 import { ApiError } from '../../core/errors.js';
 import { LIMITS } from '../../core/rules.js';
+import { detectDelimiter } from './detectDelimiter.js';
 
 export interface SheetRow {
   rowNumber: number;
@@ -12,7 +15,7 @@ export interface SheetRow {
 
 /** Windows-1250 is absent: in a short list of names it cannot be told from Windows-1252. */
 const ENCODINGS = ['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'cp1251', 'cp932'];
-const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
+const ENCODING_SAMPLE_BYTES = 1024 * 1024;
 /** Above every field's limit, so a truncated value is still reported as too long. */
 const MAX_CELL_LENGTH = 2000;
 /** The parser holds a whole row in memory, at many times its size in the file. */
@@ -26,18 +29,25 @@ export function createFileLimitError(limitName: 'MAX_IMPORT_ROWS' | 'MAX_IMPORT_
   return new ApiError('LIMIT_EXCEEDED', `file has more ${field} than ${limitName} ${limit}`, { field, limit });
 }
 
+/** Returns `file` from at most half a sample before its first non-ASCII byte, since ASCII identifies no encoding. */
+function skipLeadingAscii(file: Buffer): Buffer {
+  const blockSize = ENCODING_SAMPLE_BYTES / 2;
+  const isBlockSkippable = file.length > ENCODING_SAMPLE_BYTES && isAscii(file.subarray(0, blockSize));
+  return isBlockSkippable ? skipLeadingAscii(file.subarray(blockSize)) : file;
+}
+
 function decodeText(file: Buffer): string {
-  const { encoding, mimeType } = chardet.detect(file, {
+  const { encoding, mimeType } = chardet.detect(skipLeadingAscii(file), {
     includeEncodings: ENCODINGS,
-    maxBytes: LIMITS.MAX_IMPORT_BYTES,
+    maxBytes: ENCODING_SAMPLE_BYTES,
   });
   if (encoding) return iconv.decode(file, encoding);
   const code = mimeType?.includes('spreadsheet') ? 'IMPORT_FILE_IS_WORKBOOK' : 'IMPORT_FILE_NOT_TEXT';
   throw new ApiError(code, `file type is ${mimeType}, expected CSV text`, { field: 'file' });
 }
 
-/** Papa Parse expects one kind of line ending, and an opening quote directly after its separator. */
-const normalizeSyntax = (text: string) => text.replaceAll(/\r\n?/g, '\n').replaceAll(/([,;\t|]) +"(?!")/g, '$1"');
+/** Papa Parse expects each line to end in a line feed, and an opening quote directly after its separator. */
+const normalizeSyntax = (text: string) => text.replaceAll(/\r(?!\n)/g, '\n').replaceAll(/([,;\t|]) +"(?!")/g, '$1"');
 
 /** Returns the rows of a CSV file that are not empty, and stops after `maxRowCount` of them. */
 export function readRows(file: Buffer, maxRowCount: number): SheetRow[] {
@@ -45,12 +55,11 @@ export function readRows(file: Buffer, maxRowCount: number): SheetRow[] {
   if (OVERLONG_LINE.test(text)) {
     throw new ApiError('IMPORT_FILE_NOT_TEXT', `a line exceeds MAX_LINE_LENGTH ${MAX_LINE_LENGTH}`, { field: 'file' });
   }
-  const { delimiter } = Papa.parse(text.slice(0, DELIMITER_SAMPLE_LENGTH), { skipEmptyLines: 'greedy' }).meta;
 
   const rows: SheetRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {
-    delimiter,
+    delimiter: detectDelimiter(text),
     newline: '\n',
     // Fast mode splits the whole file before the first step, which delays a refusal.
     fastMode: false,

@@ -40,7 +40,7 @@ describe('file formats', () => {
   });
 
   test('the only accent of a long file is decoded', () => {
-    const text = `Name\n${'Someone With A Long Name\n'.repeat(20_000)}Hélène\n`;
+    const text = `Name\n${`${'Long name '.repeat(12)}\n`.repeat(20_000)}Hélène\n`;
 
     const sheet = readSheet(iconv.encode(text, 'windows-1252'));
 
@@ -53,10 +53,44 @@ describe('file formats', () => {
     expect(getCells(sheet)).toEqual([['Ida', '3 Mill Road, Ashby']]);
   });
 
+  describe.each([
+    ['two columns', 'Name;Phone\nIda;0123\nOmar;0456'],
+    ['tabs', 'Name\tPhone\nIda\t0123\nOmar\t0456'],
+    ['more commas than semicolons', 'Name;Address\nBerg, Ida;3 Mill Rd, Ashby, MA\nHaddad, Omar;5 Dock St, Ashby, MA'],
+    ['unknown headers', 'Nimi;Puhelin\nIda;0123\nOmar;0456'],
+  ])('a table with %s', (_description, table) => {
+    test.each(['Our list\n', 'Lakeside Cycles, Ashby, May 2026\n', `Our list${'\n'.repeat(12)}`])(
+      'has the same cells below the title %j',
+      (title) => {
+        expect(getCells(readText(title + table))).toEqual(getCells(readText(table)));
+      },
+    );
+  });
+
+  test('a footer without a separator does not change the separator', () => {
+    const sheet = readText('Name;Phone\nIda;0123\nTotal');
+
+    expect(getCells(sheet)[0]).toEqual(['Ida', '0123']);
+  });
+
+  test.each(['', 'a', 'ab'])('a large UTF-8 file is decoded wherever the sample ends (padding %j)', (padding) => {
+    const name = '山田'.repeat(30);
+
+    const sheet = readText(`Name\n${padding}${`${name}\n`.repeat(10_000)}`);
+
+    expect(getCells(sheet).at(-1)).toEqual([name]);
+  });
+
   test('a quote inside an unquoted cell is text', () => {
     const sheet = readText('Name,Bike\nIda,29" hardtail');
 
     expect(getCells(sheet)).toEqual([['Ida', '29" hardtail']]);
+  });
+
+  test('a quoted cell can end a CRLF line', () => {
+    const sheet = readText('"Name";"Phone"\r\n"Ida";"0123"\r\n');
+
+    expect(getCells(sheet)).toEqual([['Ida', '0123']]);
   });
 
   test('line endings can be mixed', () => {

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../core/errors.js';
 import { LIMITS } from '../../core/rules.js';
 import { CUSTOMER_EXPORT_HEADERS } from '../exports/customerRows.js';
-import { type Column, detectColumnKind } from './columnDetection.js';
+import { type Column, countKnownHeaders, detectColumnKind, HEADER_SEARCH_ROWS } from './columnDetection.js';
 import { createFileLimitError, readRows, type SheetRow } from './readRows.js';
 
 export interface Sheet {
@@ -14,18 +14,14 @@ export interface Sheet {
   isOwnExport: boolean;
 }
 
-/** The header is among this many rows at the top of the file. */
-const HEADER_SEARCH_ROWS = 20;
 const EMAIL_OR_PHONE = /@|\d{3}/;
-
-const countKnownHeaders = ({ cells }: SheetRow) => new Set(cells.map(detectColumnKind).filter(Boolean)).size;
 
 /** Returns the row with the most known headers, or else a first row of labels that hold no contact details. */
 function findHeaderRow(topRows: SheetRow[]): SheetRow | undefined {
   const isLabelRow = (row: SheetRow) => !row.cells.some((cell) => EMAIL_OR_PHONE.test(cell));
   const [bestRow] = topRows
-    .filter((row) => countKnownHeaders(row) >= (isLabelRow(row) ? 1 : 2))
-    .sort((first, second) => countKnownHeaders(second) - countKnownHeaders(first));
+    .filter((row) => countKnownHeaders(row.cells) >= (isLabelRow(row) ? 1 : 2))
+    .sort((first, second) => countKnownHeaders(second.cells) - countKnownHeaders(first.cells));
   if (bestRow) return bestRow;
 
   const firstTableRow = topRows.find((row) => row.cells.filter(Boolean).length > 1);

@@ -18,8 +18,17 @@ const ENTRY_POINT = fileURLToPath(new URL('server.ts', import.meta.url));
 const server = await startTestServer();
 afterAll(server.stop);
 
-function spawnServer(databaseUrl) {
-  const env = { ...process.env, DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' };
+function spawnServer(environment = {}) {
+  const { DATABASE_URL, MEDIA_DIRECTORY } = server.context.config;
+  const env = {
+    ...process.env,
+    DATABASE_URL,
+    MEDIA_DIRECTORY,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'info',
+    ...environment,
+  };
   const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT], { env });
   onTestFinished(() => void child.kill('SIGKILL'));
   return { child, exitCode: once(child, 'exit').then(([code]) => code) };
@@ -27,11 +36,11 @@ function spawnServer(databaseUrl) {
 
 /** Starts a second instance on the test server's database, and opens a long poll on it. */
 async function startPollOnSecondInstance() {
-  const { config, database } = server.context;
+  const { database } = server.context;
   const { orgId, manager, mechanic } = await createTestOrganization(server);
   const client = createSyncClient(manager, orgId);
   const { cursor } = await client.readFeed();
-  const instance = spawnServer(config.DATABASE_URL);
+  const instance = spawnServer();
   const [listeningLine] = await once(createInterface(instance.child.stdout), 'line');
 
   const url = `http://127.0.0.1:${JSON.parse(listeningLine).port}/orgs/${orgId}/jobs?since=${cursor}&timeoutSeconds=60`;
@@ -48,9 +57,19 @@ test('the server refuses to start on an unmigrated database', async () => {
   const database = await createTemporaryDatabase();
   onTestFinished(database.drop);
 
-  const { child, exitCode } = spawnServer(database.url);
+  const { child, exitCode } = spawnServer({ DATABASE_URL: database.url });
 
   expect(await text(child.stderr)).toContain('npm run db:migrate');
+  expect(await exitCode).toBe(1);
+});
+
+test.each([
+  ['MEDIA_DIRECTORY', 'is a file', ENTRY_POINT],
+  ['PORT', 'is in use', new URL(server.url).port],
+])('the server refuses to start, naming %s, when it %s', async (name, _description, value) => {
+  const { child, exitCode } = spawnServer({ [name]: value });
+
+  expect(await text(child.stderr)).toContain(name);
   expect(await exitCode).toBe(1);
 });
 

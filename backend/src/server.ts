@@ -8,6 +8,7 @@ import { type AppContext, closeContext, openContext } from './core/context.js';
 import { requireMigratedDatabase } from './core/database.js';
 import { closeHttpServer, createHttpServer } from './core/httpServer.js';
 import { describeError } from './core/logger.js';
+import { prepareMediaDirectory } from './modules/media/mediaFiles.js';
 import { pruneChangeLog } from './modules/sync/changeLog.service.js';
 
 const PRUNE_INTERVAL_MS = 6 * 60 * 60 * 1000;
@@ -22,8 +23,11 @@ function startPruneTimer({ database, logger }: AppContext): NodeJS.Timeout {
 async function runServer(): Promise<void> {
   const context = await openContext(parseConfig(process.env));
   await requireMigratedDatabase(context.database);
+  await prepareMediaDirectory(context.config.MEDIA_DIRECTORY);
   const server = createHttpServer(createApp(context)).listen(context.config.PORT, context.config.HOST);
-  await once(server, 'listening');
+  await once(server, 'listening').catch((error: Error) => {
+    throw new Error(`Cannot listen on HOST and PORT: ${error.message}`, { cause: error });
+  });
   const pruneTimer = startPruneTimer(context);
   const shutdownSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   context.logger.info('listening', { port: (server.address() as AddressInfo).port });

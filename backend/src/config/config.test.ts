@@ -25,6 +25,7 @@ test.each([
   ['DATABASE_URL', 'mysql://localhost/spokeday'],
   ['PORT', 'http'],
   ['PORT', '65536'],
+  ['PORT', ''],
   ['MEDIA_DIRECTORY', ''],
   ['AUTH_REDIRECT_URIS', 'spokeday://auth,not a uri'],
   ['TRUSTED_PROXY_COUNT', '-1'],

@@ -1,16 +1,18 @@
 import { z } from 'zod';
 
+const integerSchema = z.string().regex(/^\d+$/, 'must be a non-negative integer').transform(Number);
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
   HOST: z.string().min(1).optional(),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: integerSchema.pipe(z.number().max(65_535)).default(4000),
   MEDIA_DIRECTORY: z.string().min(1).default('media'),
   AUTH_REDIRECT_URIS: z
     .string()
     .default('spokeday://auth')
     .transform((list) => list.split(',').map((uri) => uri.trim()))
     .pipe(z.array(z.url())),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXY_COUNT: integerSchema.default(0),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('info'),
 });
 

@@ -1,4 +1,4 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { AppContext } from '../../core/context.js';
@@ -11,6 +11,16 @@ export const getStorageKey = (orgId: string, jobId: string, mediaId: string) => 
 function getFilePath({ config }: AppContext, storageKey: string, size: PhotoSize): string {
   const relativePath = size === 'full' ? storageKey : storageKey.replace(/\.jpg$/, '.thumbnail.jpg');
   return path.resolve(config.MEDIA_DIRECTORY, relativePath);
+}
+
+/** Creates the directory if it is missing. Throws if it is not writable. */
+export async function prepareMediaDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    throw new Error(`Cannot write to MEDIA_DIRECTORY: ${(error as Error).message}`, { cause: error });
+  }
 }
 
 /** A new directory entry survives a power failure only after its directory is flushed. Windows has no such call. */

@@ -25,6 +25,8 @@ const COMPRESSION_OPTIONS = {
   threshold: '8kb',
 };
 
+const SWAGGER_UI_OPTIONS = { customSiteTitle: 'Spokeday API', swaggerOptions: { validatorUrl: null } };
+
 /** A browser client that may receive the sign-in redirect may also call the API. */
 function getAllowedOrigins(redirectUris: string[]): string[] {
   return redirectUris.filter((uri) => /^https?:/.test(uri)).map((uri) => new URL(uri).origin);
@@ -44,7 +46,10 @@ export function createApp(context: AppContext): Express {
 
   const openApiDocument = buildOpenApiDocument(routes);
   app.get('/openapi.json', (_request, response) => response.json(openApiDocument));
-  app.use('/docs', swaggerUi.serve, swaggerUi.setup(openApiDocument, { customSiteTitle: 'Spokeday API' }));
+  // The package's own index.html is a demo that loads another host's API.
+  const sendDocsPage = swaggerUi.setup(openApiDocument, SWAGGER_UI_OPTIONS);
+  app.get('/docs/index.html', sendDocsPage);
+  app.use('/docs', swaggerUi.serve, sendDocsPage);
 
   for (const route of routes) {
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');

@@ -1,6 +1,6 @@
 import { and, eq, gt } from 'drizzle-orm';
 
-import type { Queryable } from '../../core/database.js';
+import { type Queryable, readConsistently } from '../../core/database.js';
 import { listCustomers } from '../customers/customers.queries.js';
 import type { Customer } from '../customers/customers.validation.js';
 import { listJobsById } from '../jobs/jobs.queries.js';
@@ -103,9 +103,7 @@ export async function* generateJobRows(database: Queryable, orgId: string, timeZ
   let lastNumber = 0;
   let records: JobRecord[];
   do {
-    records = await database.transaction((transaction) => loadPage(transaction, orgId, lastNumber), {
-      isolationLevel: 'repeatable read',
-    });
+    records = await readConsistently(database, (transaction) => loadPage(transaction, orgId, lastNumber));
     for (const record of records) {
       yield* splitLongCells(Object.values(columns).map((getCell) => getCell(record)));
       lastNumber = record.job.number;

@@ -1,3 +1,4 @@
+import { PhotoDraftsHost } from '../components/media/PhotoDraftsHost';
 import { useAppSelector } from '../hooks/useStore';
 import { selectActiveOrgId } from '../store/selectors';
 import { NavigationRoot } from './navigation/NavigationRoot';
@@ -10,7 +11,9 @@ export function SignedInApp() {
   // The key discards every screen, sheet and component state of the previous organization.
   return (
     <RootLayout themePreference={themePreference}>
-      <NavigationRoot key={activeOrgId} />
+      <PhotoDraftsHost>
+        <NavigationRoot key={activeOrgId} />
+      </PhotoDraftsHost>
     </RootLayout>
   );
 }

@@ -1,7 +1,7 @@
+import { showStorageError } from '../components/media/photoToasts';
 import { showToast } from '../components/ui/Toast';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
-import { getErrorMessage } from '../domain/errorMessages';
 import type { Media } from '../domain/types';
 import type { DialogRequest } from '../services/types';
 import type { RootState } from '../store/createStore';
@@ -18,8 +18,6 @@ const selectUnsentEntry = ({ outbox }: RootState, mediaId: string) =>
     ({ op, payload, state }) => op === 'media.upload' && payload.mediaId === mediaId && state !== 'acknowledged',
   );
 
-const showStorageError = () => showToast({ variant: 'error', message: getErrorMessage('STORAGE_FAILED') });
-
 export function usePhotoUpload({ id, uploadState }: Media) {
   const { dialogs } = useServices();
   const { store, sync } = useSession();
@@ -30,16 +28,18 @@ export function usePhotoUpload({ id, uploadState }: Media) {
     if (entry) await sync.retryEntry(entry).catch(showStorageError);
   }
 
-  async function discardPhoto(): Promise<void> {
-    if (!(await dialogs.showDialog(DISCARD_DIALOG))) return;
+  /** Resolves to whether the photo was discarded. */
+  async function discardPhoto(): Promise<boolean> {
+    if (!(await dialogs.showDialog(DISCARD_DIALOG))) return false;
     // The upload can start or finish while the dialog is open.
     const state = store.getState();
     const currentEntry = selectUnsentEntry(state, id);
-    if (currentEntry && !(id in state.connection.uploadProgress)) {
-      await sync.discardEntry(currentEntry).catch(showStorageError);
-    } else {
-      showToast({ variant: 'error', message: 'This photo was already sent, so it was not discarded.' });
+    if (!currentEntry || id in state.connection.uploadProgress) {
+      showToast({ variant: 'error', message: 'The upload had already started, so the photo was not discarded.' });
+      return false;
     }
+    await sync.discardEntry(currentEntry).catch(showStorageError);
+    return !selectUnsentEntry(store.getState(), id);
   }
 
   return {

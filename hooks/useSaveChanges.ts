@@ -6,6 +6,11 @@ import { useSession } from '../contexts/SessionContext';
 import { getErrorMessage } from '../domain/errorMessages';
 import type { Change, OutboxEntry } from '../domain/outbox/entries';
 
+export function playSaveHaptic(): void {
+  // Not every device has a haptic engine.
+  impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+}
+
 /**
  * Returns the function through which screens write. It resolves to the stored outbox entries, or to null when nothing
  * was saved. The user has then seen the error, and the caller keeps its form open.
@@ -16,8 +21,7 @@ export function useSaveChanges(): (changes: readonly Change[]) => Promise<Outbox
     async (changes) => {
       try {
         const entries = await sync.saveChanges(changes);
-        // Not every device has a haptic engine.
-        impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+        playSaveHaptic();
         return entries;
       } catch {
         showToast({ variant: 'error', message: getErrorMessage('STORAGE_FAILED') });

@@ -5,6 +5,7 @@ import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { MessagingService } from './messaging';
 import type { ShareService } from './sharing';
+import type { ImageProcessor, PhotoPicker } from './photos';
 
 export interface DialogButton<Value> {
   label: string;
@@ -59,5 +60,7 @@ export interface Services extends CoreServices {
   map: MapService;
   sharing: ShareService;
   messaging: MessagingService;
+  imageProcessor: ImageProcessor;
+  photoPicker: PhotoPicker;
   signIn: SignInService;
 }

@@ -30,6 +30,9 @@ import { TemplateEditorScreen } from '../settings/TemplateEditorScreen';
 import { TemplatesScreen } from '../settings/TemplatesScreen';
 import { WorkloadJobsScreen } from '../settings/WorkloadJobsScreen';
 import { WorkloadScreen } from '../settings/WorkloadScreen';
+import { PhotoCaptureScreen } from '../jobs/PhotoCaptureScreen';
+import { PhotoGridScreen } from '../jobs/PhotoGridScreen';
+import { PhotoViewerScreen } from '../jobs/PhotoViewerScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -55,6 +58,9 @@ export function StackNavigator() {
           <Stack.Screen name="Templates" component={TemplatesScreen} />
           <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
           {/* Photos */}
+          <Stack.Screen name="PhotoCapture" component={PhotoCaptureScreen} />
+          <Stack.Screen name="PhotoGrid" component={PhotoGridScreen} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           {/* Booking and customers */}
           <Stack.Screen name="JobEditor" component={JobEditorScreen} />
           <Stack.Screen name="Customers" component={CustomersScreen} />

@@ -9,14 +9,16 @@ import { useAppSelector } from '../../hooks/useStore';
 import { buildMediaSource, type MediaSize } from '../../services/api/mediaSource';
 import type { RootState } from '../../store/createStore';
 import { selectSyncError } from '../../store/selectors';
-import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { maxFontScales, motion, spacing } from '../ui/theme';
 
 const FAILURE_MESSAGES = {
   thumbnail: { offline: 'Needs a connection', online: 'Could not load' },
-  full: { offline: 'This photo needs a connection to load.', online: 'This photo could not be loaded.' },
+  full: {
+    offline: 'This photo needs a connection to load.',
+    online: 'This photo could not be loaded. Close it and try again.',
+  },
 };
 
 const selectConnectivity = (state: RootState) =>
@@ -57,7 +59,6 @@ export function MediaImage({ media: { id, jobId, localFileName }, size }: MediaI
         >
           {FAILURE_MESSAGES[size][localFileName ? 'online' : connectivity]}
         </Text>
-        {isFull && <Button label="Try again" variant="secondary" size="small" onPress={() => setFailure(null)} />}
       </View>
     );
   }

@@ -18,13 +18,24 @@ export class ApiClient {
   ) {}
 
   async sendRequest<Result>(method: string, path: string, body?: object): Promise<Result> {
+    const isForm = body instanceof FormData;
     const response = await fetch(`${this.apiUrl}${path}`, {
       method,
-      headers: { 'Content-Type': 'application/json', ...(this.token && { Authorization: `Bearer ${this.token}` }) },
-      body: JSON.stringify(body),
+      headers: {
+        ...(!isForm && { 'Content-Type': 'application/json' }),
+        ...(this.token && { Authorization: `Bearer ${this.token}` }),
+      },
+      body: isForm ? body : JSON.stringify(body),
     });
     if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
     return (response.status === 204 ? undefined : await response.json()) as Result;
+  }
+
+  async uploadPhoto(jobId: string, file: Blob, fields: Record<string, string | number>): Promise<void> {
+    const form = new FormData();
+    for (const [name, value] of Object.entries({ id: randomUUID(), ...fields })) form.append(name, String(value));
+    form.append('file', file);
+    await this.sendRequest('POST', `/jobs/${jobId}/media`, form);
   }
 
   createOrganization(name: string): Promise<UserOrganization> {

@@ -90,5 +90,5 @@ export function buildJobOperations(row: JobRow, customer: Customer, assignedMech
     },
   };
   const workOperations = spreadOverInterval(listWorkOperations(row, jobId, serviceItemIds), start, end);
-  return { createOperation, workOperations };
+  return { jobId, startedAt: start, createOperation, workOperations };
 }

@@ -14,6 +14,7 @@ import {
   SEED_USERS,
   type SeedOrganization,
 } from './seedData';
+import { uploadSeedPhotos } from './seedPhotos';
 
 function getByField<Item>(items: Item[], field: keyof Item & string, value: string): Item {
   const match = items.find((item) => item[field] === value);
@@ -51,9 +52,14 @@ async function seedOrganization({ name, managerName, mechanicNames }: SeedOrgani
   for (const row of JOB_ROWS.filter(isOwnRow)) {
     const customer = getByField(customers, 'name', row.customer);
     const mechanic = row.mechanic ? getUser(row.mechanic) : null;
-    const { createOperation, workOperations } = buildJobOperations(row, customer, mechanic?.id ?? null);
+    const { jobId, startedAt, createOperation, workOperations } = buildJobOperations(
+      row,
+      customer,
+      mechanic?.id ?? null,
+    );
     await manager.api.applyOperations(orgId, [createOperation]);
     await (mechanic ?? manager).api.applyOperations(orgId, workOperations);
+    await uploadSeedPhotos((mechanic ?? manager).api, row, jobId, startedAt);
   }
 }
 

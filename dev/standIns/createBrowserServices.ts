@@ -4,6 +4,7 @@ import './reactNativeShims';
 import { randomUUID } from 'expo-crypto';
 
 import { appState } from '../../services/native/appState';
+import { imageProcessor } from '../../services/native/imageProcessor';
 import { createLinkService } from '../../services/native/links';
 import { createSignInService } from '../../services/native/signIn';
 import { systemClock } from '../../services/systemClock';
@@ -19,6 +20,7 @@ import { network } from './network';
 import { openUrl } from './openUrl';
 import { photoFiles } from './photoFiles';
 import { sharing } from './sharing';
+import { photoPicker } from './photoPicker';
 import { storage } from './storage';
 
 /** Keeps each native adapter that works in a browser: AppState follows page visibility, and sign-in opens a popup. */
@@ -34,6 +36,7 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     dialogs,
     documentCache,
     documents,
+    imageProcessor,
     links: createLinkService(openUrl),
     location: browserLocation,
     map: { MapView: PreviewMapView },
@@ -41,6 +44,7 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     network,
     photoFiles,
     sharing,
+    photoPicker,
     signIn: createSignInService(apiUrl, location.origin),
     storage,
   };

@@ -35,6 +35,8 @@ export type OutboxEntry = Change & {
   /** Epoch milliseconds. */
   nextAttemptAt: number | null;
 };
+/** A change that the outbox can store while no workspace is loaded. */
+export type NewEntry = Change & Pick<OutboxEntry, 'orgId' | 'subject' | 'createdAt'>;
 export type EntryOf<Op extends Change['op']> = Extract<OutboxEntry, { op: Op }>;
 export type UploadEntry = EntryOf<'media.upload'>;
 export type OperationEntry = Exclude<OutboxEntry, UploadEntry>;

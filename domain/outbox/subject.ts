@@ -4,9 +4,15 @@ import type { Change } from './entries';
 
 export const formatJobNumber = (number: Job['number']) => (number === null ? 'New' : `#${number}`);
 
+export function describeJobSubject(jobId: string, { jobs, customers }: Workspace): string {
+  const job = jobs.get(jobId);
+  const customerName = customers.get(job?.customerId ?? '')?.name ?? '';
+  return job?.number ? `${formatJobNumber(job.number)} ${customerName}` : customerName;
+}
+
 /** Returns the `subject` of the entry for `change`. `siblings` are saved with it, and can create its customer. */
 export function describeSubject(change: Change, siblings: readonly Change[], workspace: Workspace): string {
-  function getCustomerName(customerId = ''): string {
+  function getCustomerName(customerId: string): string {
     for (const { op, payload } of siblings) {
       if (op === 'customer.create' && payload.customerId === customerId) return payload.name;
     }
@@ -15,11 +21,7 @@ export function describeSubject(change: Change, siblings: readonly Change[], wor
 
   const { payload } = change;
   if ('customerId' in payload) return getCustomerName(payload.customerId);
-  if ('jobId' in payload) {
-    const job = workspace.jobs.get(payload.jobId);
-    const customerName = getCustomerName(job?.customerId);
-    return job?.number ? `${formatJobNumber(job.number)} ${customerName}` : customerName;
-  }
+  if ('jobId' in payload) return describeJobSubject(payload.jobId, workspace);
   if (change.op === 'template.save') return change.payload.name;
   if ('templateId' in payload) return workspace.templates.find(({ id }) => id === payload.templateId)?.name ?? '';
   return workspace.organization.name;

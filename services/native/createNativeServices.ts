@@ -10,12 +10,14 @@ import { DateTimePicker } from './DateTimePicker';
 import { dialogs } from './dialogs';
 import { documentCache } from './documentCache';
 import { documents } from './documents';
+import { imageProcessor } from './imageProcessor';
 import { createLinkService } from './links';
 import { location } from './location';
 import { createMapService } from './map';
 import { messaging } from './messaging';
 import { createNetworkService } from './network';
 import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
 import { push } from './push';
 import { sharing } from './sharing';
 import { createSignInService } from './signIn';
@@ -36,12 +38,14 @@ export function createNativeServices(apiUrl: string): Services {
     dialogs,
     documentCache,
     documents,
+    imageProcessor,
     links: createLinkService(openURL),
     location,
     map: createMapService(),
     messaging,
     network: createNetworkService(apiUrl, appState),
     photoFiles,
+    photoPicker,
     push,
     sharing,
     signIn: createSignInService(apiUrl, SIGN_IN_REDIRECT_URI),

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { OverwriteNotice } from '../../domain/outbox/conflicts';
-import { type Change, getEntryGroup, type OutboxEntry } from '../../domain/outbox/entries';
+import { type Change, getEntryGroup, type NewEntry, type OutboxEntry } from '../../domain/outbox/entries';
 import { describeSubject } from '../../domain/outbox/subject';
 import { mergeList, type Workspace } from '../../domain/workspace';
 import type { CoreServices } from '../../services/coreServices';
@@ -63,14 +63,19 @@ export class Outbox {
   }
 
   addEntries(workspace: Workspace, changes: readonly Change[]): Promise<OutboxEntry[]> {
+    const orgId = workspace.organization.id;
+    const createdAt = new Date(this.services.clock.getTime()).toISOString();
+    return this.appendEntries(
+      changes.map((change) => ({ ...change, orgId, createdAt, subject: describeSubject(change, changes, workspace) })),
+    );
+  }
+
+  appendEntries(changes: readonly NewEntry[]): Promise<OutboxEntry[]> {
     return this.mutex.runExclusive(async () => {
       const newEntries = changes.map((change, index): OutboxEntry => ({
         ...change,
         sequence: this.lastSequence + index + 1,
         id: this.services.createId(),
-        orgId: workspace.organization.id,
-        subject: describeSubject(change, changes, workspace),
-        createdAt: new Date(this.services.clock.getTime()).toISOString(),
         state: 'pending',
         attempts: 0,
         lastError: null,

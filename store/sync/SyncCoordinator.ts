@@ -1,4 +1,4 @@
-import { type Change, getEntryGroup, isQueued, type OutboxEntry } from '../../domain/outbox/entries';
+import { type Change, getEntryGroup, isQueued, type NewEntry, type OutboxEntry } from '../../domain/outbox/entries';
 import { getRemainingHoldMs, isAwaitingRetry, resetToPending } from '../../domain/outbox/queue';
 import type { Job } from '../../domain/types';
 import { fetchAccount } from '../../services/api/syncApi';
@@ -48,6 +48,12 @@ export class SyncCoordinator {
     const entries = await this.context.outbox.addEntries(workspace, changes);
     void this.getSync(workspace.organization.id).requestSync();
     return entries;
+  }
+
+  /** Like `saveChanges`, for work that was recorded earlier and can belong to any organization. */
+  async saveEntries(entries: readonly NewEntry[]): Promise<void> {
+    await this.context.outbox.appendEntries(entries);
+    for (const orgId of new Set(entries.map((entry) => entry.orgId))) void this.getSync(orgId).requestSync();
   }
 
   /** Clears backoff and runs a cycle, whatever the connectivity flag says. Resolves to false when a push or pull failed. */

@@ -3,11 +3,13 @@ import type { AxiosAdapter } from 'axios';
 import type { Services } from '../../services/types';
 import { createCoreServices } from './coreServices';
 import { FakeMapView, USER_COORDINATES } from './fakeMap';
+import { createPhotoServices } from './photoServices';
 
 /** Returns every service of the app, in memory or as a Jest mock. By default the user cancels each dialog. */
 export function createAppServices(httpAdapter: AxiosAdapter) {
   return {
     ...createCoreServices({ httpAdapter }),
+    ...createPhotoServices(),
     DateTimePicker: jest.fn().mockReturnValue(null),
     dialogs: { showDialog: jest.fn().mockResolvedValue(null) },
     documents: { pickCsvFile: jest.fn().mockResolvedValue(null) },

@@ -8,6 +8,7 @@ const sharedColors = {
   headerButton: '#ffffff29',
   headerDecoration: '#ffffff12',
   userLocation: '#3b82f6',
+  photoBackground: '#020617',
   backdrop: '#020617b3',
   transparent: '#00000000',
 };

@@ -36,6 +36,7 @@ export function Basemap({ palette, zoom, toScreenPoint }: BasemapProps) {
   const scale = 2 ** (zoom - DRAWING_ZOOM);
   const origin = toScreenPoint(DRAWING_ORIGIN);
   const transform = `translate(${origin.x} ${origin.y}) scale(${scale})`;
+  const patternProps = { patternUnits: 'userSpaceOnUse', patternTransform: `${transform} rotate(5)` };
   // Streets widen more slowly than the blocks between them.
   const streetWidth = 2 / Math.sqrt(scale);
 
@@ -45,19 +46,14 @@ export function Basemap({ palette, zoom, toScreenPoint }: BasemapProps) {
         <path d={BUILDINGS_PATH} fill={palette.label} opacity={0.1} />
         <path d={LANES_PATH} fill="none" stroke={palette.road} strokeWidth={streetWidth} />
       </pattern>
-      <pattern
-        id={patternId}
-        width={TILE_SIZE}
-        height={TILE_SIZE}
-        patternUnits="userSpaceOnUse"
-        patternTransform={`${transform} rotate(5)`}
-      >
+      <pattern id={patternId} width={TILE_SIZE} height={TILE_SIZE} {...patternProps}>
         <path d={PARKS_PATH} fill={palette.park} />
         {zoom >= MIN_MINOR_STREET_ZOOM && (
           <path d={MINOR_STREETS_PATH} fill="none" stroke={palette.road} strokeWidth={streetWidth} />
         )}
         <path d={MAJOR_STREETS_PATH} fill="none" stroke={palette.road} strokeWidth={streetWidth * 3} />
       </pattern>
+      {zoom >= MIN_BUILDING_ZOOM && <rect width="100%" height="100%" fill={`url(#${blockPatternId})`} />}
       {zoom >= MIN_MAJOR_STREET_ZOOM && <rect width="100%" height="100%" fill={`url(#${patternId})`} />}
       <path d={LAKE_PATH} transform={transform} fill={palette.water} />
     </>

@@ -1,23 +1,19 @@
-import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { useTheme } from '../components/ui/theme';
 import { showToast } from '../components/ui/Toast';
 import { useSession } from '../contexts/SessionContext';
+import { useAsyncAction } from './useAsyncAction';
 
 /** Returns a list's `refreshControl`, which syncs when pulled. */
 export function useSyncRefreshControl() {
   const { sync } = useSession();
   const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    const isSynced = await sync.syncNow();
-    setIsRefreshing(false);
-    if (!isSynced)
-      showToast({ variant: 'offline', message: 'Could not sync', detail: 'Showing what is saved on this phone.' });
-  }
+  const [handleRefresh, isRefreshing] = useAsyncAction(async () => {
+    if (await sync.syncNow()) return;
+    showToast({ variant: 'offline', message: 'Could not sync', detail: 'Showing what is saved on this phone.' });
+  });
 
   return (
     <RefreshControl

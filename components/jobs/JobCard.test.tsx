@@ -71,6 +71,17 @@ test.each([
   expect(services.links.openDirections).toHaveBeenCalledWith(destination);
 });
 
+test.each([
+  [/Nora Whitfield/, 'Brompton C Line'],
+  ['Checklist', 'Checklist'],
+])('the button %s opens the screen titled %s', async (buttonName, title) => {
+  await renderJobs([job]);
+
+  await pressButton(buttonName);
+
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
 test('Map opens the Map tab', async () => {
   await renderJobs([{ ...job, lat: 44.47, lng: -73.21 }]);
 

@@ -7,7 +7,7 @@ import { pressButton, pressControl } from '../../tests/support/renderApp';
 import { renderJobs } from '../../tests/support/renderJobs';
 import { getDayTime } from '../../tests/support/schedule';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
 
 const job = buildJob();
 
@@ -81,6 +81,18 @@ test('saving clears the draft', async () => {
   await pressButton('Note');
 
   expect(screen.getByLabelText('Your note')).toHaveDisplayValue('');
+});
+
+test('a double tap saves one note', async () => {
+  const app = await typeNote('Rear hub is loose');
+  const button = screen.getByRole('button', { name: 'Save note' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(app.listOutboxEntries()).toHaveLength(1);
 });
 
 test('a failed save keeps the text', async () => {

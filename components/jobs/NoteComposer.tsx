@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { setStringAsync } from 'expo-clipboard';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +8,13 @@ import { LIMITS } from '../../constants/rules.generated';
 import { useServices } from '../../contexts/ServicesContext';
 import { createRequiredTextSchema } from '../../domain/fieldSchemas';
 import type { NoteKind } from '../../domain/types';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useAppDispatch, useAppSelector, useJob } from '../../hooks/useStore';
 import { type NoteDraft, removeNoteDraft, saveNoteDraft } from '../../store/slices/drafts';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { CopyButton } from '../ui/CopyButton';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
@@ -56,7 +57,7 @@ function NoteForm({ jobId, onClose }: NoteComposerProps) {
   const saveChanges = useSaveChanges();
   const isJobDeleted = useJob(jobId) === undefined;
   const draft = useAppSelector((state) => state.drafts.notesByJobId[jobId]);
-  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
+  const { control, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: draft ?? EMPTY_DRAFT,
   });
@@ -72,18 +73,14 @@ function NoteForm({ jobId, onClose }: NoteComposerProps) {
     return () => clearTimeout(timer);
   }, [setFocus]);
 
-  const saveNote = handleSubmit(async (values) => {
+  const submitForm = handleSubmit(async (values) => {
     const entries = await saveChanges([{ op: 'note.create', payload: { jobId, noteId: createId(), ...values } }]);
     if (!entries) return;
     dispatch(removeNoteDraft(jobId));
     showToast({ variant: 'success', message: 'Note saved', detail: entries[0]?.subject });
     onClose();
   });
-
-  async function copyNote() {
-    await setStringAsync(body);
-    showToast({ variant: 'success', message: 'Note copied' });
-  }
+  const [saveNote, isSaving] = useAsyncAction(submitForm);
 
   // The type and Save share a row, so that both stay above the keyboard of a small phone.
   return (
@@ -109,7 +106,7 @@ function NoteForm({ jobId, onClose }: NoteComposerProps) {
         </Text>
       </View>
       {isJobDeleted ? (
-        <Button label="Copy note" icon="copy-outline" disabled={characterCount === 0} onPress={copyNote} />
+        characterCount > 0 && <CopyButton label="Copy note" text={body} variant="primary" />
       ) : (
         <>
           <View style={styles.actions}>
@@ -121,7 +118,7 @@ function NoteForm({ jobId, onClose }: NoteComposerProps) {
                 onChange={(value) => setValue('kind', value)}
               />
             </View>
-            <Button label="Save note" isLoading={formState.isSubmitting} onPress={saveNote} style={styles.saveButton} />
+            <Button label="Save note" isLoading={isSaving} onPress={saveNote} style={styles.saveButton} />
           </View>
           <Text variant="caption" color="textSecondary" aria-live="polite">
             {KIND_TEXTS[kind].hint}

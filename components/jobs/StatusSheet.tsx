@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getNextStatuses, isFinishedStatus, STATUS_LABELS } from '../../domain/status';
 import type { Job, JobStatus } from '../../domain/types';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useChangeStatus } from '../../hooks/useChangeStatus';
 import { useAppSelector, useJob } from '../../hooks/useStore';
 import { selectRole } from '../../store/selectors';
@@ -53,22 +54,18 @@ export function StatusSheet({ jobId, onClose }: StatusSheetProps) {
   const storedJob = useJob(jobId);
   // The sheet keeps showing the job as it was when pressed, so that its options do not change while it closes.
   const [pressedJob, setPressedJob] = useState<Job>();
-  const isSavingRef = useRef(false);
   const job = pressedJob ?? storedJob;
 
-  async function saveStatus(status: JobStatus) {
-    if (!job || isSavingRef.current) return;
-    isSavingRef.current = true;
-    setPressedJob(job);
-    if (await changeStatus(job, status)) return onClose();
-    isSavingRef.current = false;
-    setPressedJob(undefined);
-  }
+  const [saveStatus] = useAsyncAction(async (currentJob: Job, status: JobStatus) => {
+    setPressedJob(currentJob);
+    if (await changeStatus(currentJob, status)) onClose();
+    else setPressedJob(undefined);
+  });
 
   return (
     <Sheet title="Change status" subtitle={job && <JobSheetSubtitle job={job} />} onClose={onClose}>
       {job ? (
-        <StatusOptions currentStatus={job.status} onSelect={saveStatus} />
+        <StatusOptions currentStatus={job.status} onSelect={(status) => saveStatus(job, status)} />
       ) : (
         <Banner variant="warning" message="This job was deleted, so its status cannot change." />
       )}

@@ -10,10 +10,10 @@ test('an event today shows only its time', () => {
   expect(formatEvent(event, NOW)).toBe(`Collect ${formatTime(event.time)}`);
 });
 
-test('an event on another day names that day', () => {
+test('an event on another day names that day, and its time cannot wrap', () => {
   const event = buildEvent('collection', -1);
 
-  expect(formatEvent(event, NOW)).toBe(`Collect yesterday, ${formatTime(event.time)}`);
+  expect(formatEvent(event, NOW)).toBe(`Collect yesterday, ${formatTime(event.time).replace(' ', '\u00a0')}`);
 });
 
 test.each([

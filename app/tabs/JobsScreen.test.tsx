@@ -61,7 +61,8 @@ describe('filters', () => {
 
   test('switching organization clears them', async () => {
     const organization = buildOrganization({ id: randomUUID() });
-    const app = await renderJobs([]);
+    const organizations = [buildOrganization(), organization].map((fields) => ({ ...fields, role: 'manager' }));
+    const app = await renderJobs([], { organizations });
     const feed = buildChangeFeed({ organization });
     app.server.routes[`GET /orgs/${organization.id}/jobs`] = ({ params }) => (params.since ? withholdResponse() : feed);
     await pressControl('radio', 'Tomorrow');

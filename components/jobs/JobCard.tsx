@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { VisibleJob } from '../../domain/jobFilters';
@@ -18,14 +18,20 @@ import { JobQuickActions } from './JobQuickActions';
 import { JobSummary } from './JobSummary';
 import { NoteExcerpt } from './NoteExcerpt';
 
-function DetailLine({ icon, text }: { icon: IconName; text: string }) {
-  if (text === '') return null;
+interface DetailLineProps {
+  icon: IconName;
+  text: string;
+  children?: ReactNode;
+}
+
+function DetailLine({ icon, text, children }: DetailLineProps) {
   return (
     <View style={styles.line}>
       <Icon name={icon} size={16} color="textSecondary" />
       <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.flexible}>
         {text}
       </Text>
+      {children}
     </View>
   );
 }
@@ -57,16 +63,11 @@ export const JobCard = memo(function JobCard({ job, event, hasDayHeading, noteEx
     <Card isPadded={false} role="group" aria-label={`${formatJobNumber(job.number)} ${customer?.name ?? ''}`}>
       <Pressable onPress={() => navigation.navigate('JobDetail', { jobId: job.id })} style={styles.body}>
         <JobSummary job={job} event={event} hasDayHeading={hasDayHeading} />
-        <View style={styles.details}>
-          <View style={styles.lines}>
-            <DetailLine icon="bicycle-outline" text={job.bike} />
-            <DetailLine icon="location-outline" text={job.address} />
-          </View>
-          <View style={styles.line}>
-            <ItemProgress items={job.serviceItems} />
-            {mechanic && <Avatar name={mechanic.displayName} size={26} />}
-          </View>
-        </View>
+        {job.bike !== '' && <DetailLine icon="bicycle-outline" text={job.bike} />}
+        <DetailLine icon="location-outline" text={job.address || 'No address'}>
+          <ItemProgress items={job.serviceItems} />
+          {mechanic && <Avatar name={mechanic.displayName} size={26} />}
+        </DetailLine>
         {noteExcerpt ? <NoteExcerpt text={noteExcerpt} /> : null}
       </Pressable>
       <Divider />
@@ -77,8 +78,6 @@ export const JobCard = memo(function JobCard({ job, event, hasDayHeading, noteEx
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  details: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  lines: { flex: 1, gap: 2, paddingBottom: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 22 },
   flexible: { flex: 1 },
 });

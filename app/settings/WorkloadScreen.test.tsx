@@ -8,12 +8,13 @@ import { pressButton, pressControl, renderApp } from '../../tests/support/render
 const NOW = new Date(2027, 0, 12, 8);
 const getIsoTime = (dayOffset: number) => new Date(2027, 0, 12 + dayOffset, 9).toISOString();
 
+const manager = buildMember();
 const sam = buildMember({ userId: randomUUID(), displayName: 'Sam', role: 'mechanic' });
 const nora = buildCustomer({ name: 'Nora' });
 const unassignedJob = buildJob({ number: 7, customerId: nora.id, collectionAt: getIsoTime(1) });
 
 async function openWorkload(jobs = [unassignedJob]) {
-  const app = await renderApp({ now: NOW, snapshot: { jobs, customers: [nora], members: [buildMember(), sam] } });
+  const app = await renderApp({ now: NOW, snapshot: { jobs, customers: [nora], members: [manager, sam] } });
   await pressControl('tab', 'Settings');
   await pressButton(/^Workload/);
   return app;
@@ -74,7 +75,7 @@ test('a workshop without open jobs gets an empty state', async () => {
 test('a demotion closes the screen', async () => {
   const { receiveChanges } = await openWorkload();
 
-  await receiveChanges({ members: [buildMember({ role: 'mechanic' }), sam] });
+  await receiveChanges({ members: [{ ...manager, role: 'mechanic' }] });
 
   expect(screen.queryByRole('heading', { name: 'Workload' })).toBeNull();
 });

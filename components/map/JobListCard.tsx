@@ -41,7 +41,12 @@ export function JobListCard({ title, subtitle, items, footer, onSelectJob, onClo
         renderItem={({ item }) => <MapJobRow item={item} onPress={() => onSelectJob(item.job)} />}
         ItemSeparatorComponent={Divider}
       />
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <>
+          <Divider />
+          <View style={styles.footer}>{footer}</View>
+        </>
+      ) : null}
     </Card>
   );
 }
@@ -50,5 +55,5 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
   titles: { flex: 1, paddingVertical: 2 },
-  footer: { padding: spacing.md, paddingTop: spacing.sm },
+  footer: { padding: spacing.sm },
 });

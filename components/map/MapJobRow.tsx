@@ -42,9 +42,9 @@ export function MapJobRow({ item: { job, event, stopNumber, distanceMeters }, on
   return (
     <Pressable aria-label={[...labelParts, distance].filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <MarkerBadge {...STATUS_APPEARANCE[job.status]} text={stopNumber?.toString()} />
-      <View style={styles.text}>
+      <View style={styles.labels}>
         <View style={styles.titleRow}>
-          <Text weight="semibold" numberOfLines={1} style={styles.text}>
+          <Text weight="semibold" numberOfLines={1} style={styles.name}>
             {customer?.name}
           </Text>
           {distance && (
@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  labels: { flex: 1, paddingVertical: spacing.xs },
+  name: { flex: 1 },
 });

@@ -18,7 +18,8 @@ import { MapCanvas } from './MapCanvas';
 import { MarkerBadge } from './MarkerBadge';
 import { UseMyLocationButton } from './UseMyLocationButton';
 
-const MAP_HEIGHT_FRACTION = 0.28;
+/** Fractions of the window that leave the buttons in view on a small phone. */
+const MAP_HEIGHT_FRACTIONS = { alone: 0.36, withCandidates: 0.22 };
 
 const PROMPTS = {
   needsConfirmation: { title: 'Confirm the location', message: 'Check that this is the right place.' },
@@ -46,7 +47,8 @@ export function PinPickerSheet({ request, onConfirm, onClose }: PinPickerSheetPr
   const styles = useStyles();
   const hasMap = useServices().map.MapView !== null;
   const serviceArea = useServiceArea();
-  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
+  const mapHeight =
+    useWindowDimensions().height * MAP_HEIGHT_FRACTIONS[candidates.length > 0 ? 'withCandidates' : 'alone'];
   const [pin, setPin] = useState(initialPin);
   const [focus, setFocus] = useState<MapFocus>(() => {
     if (candidates.length > 0) return { kind: 'fit', locations: candidates };

@@ -1,16 +1,15 @@
 import { showStorageError } from '../components/media/photoToasts';
 import { showToast } from '../components/ui/Toast';
-import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
 import type { Media } from '../domain/types';
-import type { DialogRequest } from '../services/types';
+import { useConfirmation } from './useConfirmation';
 import type { RootState } from '../store/createStore';
 import { useAppSelector } from './useStore';
 
-const DISCARD_DIALOG: DialogRequest<true> = {
+const DISCARD_CONFIRMATION = {
   title: 'Discard this photo?',
   message: 'It has not been uploaded, so it cannot be brought back.',
-  buttons: [{ label: 'Discard', value: true, isDestructive: true }],
+  confirmLabel: 'Discard',
 };
 
 const selectUnsentEntry = ({ outbox }: RootState, mediaId: string) =>
@@ -19,7 +18,7 @@ const selectUnsentEntry = ({ outbox }: RootState, mediaId: string) =>
   );
 
 export function usePhotoUpload({ id, uploadState }: Media) {
-  const { dialogs } = useServices();
+  const confirmAction = useConfirmation();
   const { store, sync } = useSession();
   const entry = useAppSelector((state) => selectUnsentEntry(state, id));
   const progress = useAppSelector((state) => state.connection.uploadProgress[id]);
@@ -30,7 +29,7 @@ export function usePhotoUpload({ id, uploadState }: Media) {
 
   /** Resolves to whether the photo was discarded. */
   async function discardPhoto(): Promise<boolean> {
-    if (!(await dialogs.showDialog(DISCARD_DIALOG))) return false;
+    if (!(await confirmAction(DISCARD_CONFIRMATION))) return false;
     // The upload can start or finish while the dialog is open.
     const state = store.getState();
     const currentEntry = selectUnsentEntry(state, id);

@@ -88,10 +88,20 @@ test('a removed photo is not queued', async () => {
   await takePhotos(2);
   fireEvent.changeText(screen.getByLabelText('Caption for photo 2'), 'Sharp');
 
+  app.answerNextDialog('Remove');
   await pressButton('Remove photo 1');
   await pressButton('Add 1 photo');
 
   expect(app.listUploads()).toMatchObject([{ caption: 'Sharp' }]);
+});
+
+test('a photo stays when its removal is cancelled', async () => {
+  await openCapture();
+  await takePhotos(1);
+
+  await pressButton('Remove photo 1');
+
+  expect(screen.getByText('Photo 1')).toBeOnTheScreen();
 });
 
 test('a selection past ten keeps ten and reports the rest', async () => {

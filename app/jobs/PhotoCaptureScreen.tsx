@@ -16,8 +16,9 @@ import { LIMITS } from '../../constants/rules.generated';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
 import { describeJobSubject } from '../../domain/outbox/subject';
-import type { CaptureTarget } from '../../domain/photos';
+import type { CaptureTarget, PhotoDraft } from '../../domain/photos';
 import { formatCount } from '../../domain/text';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture';
 import { useJob } from '../../hooks/useStore';
 import type { DialogRequest } from '../../services/types';
@@ -28,6 +29,7 @@ import { MissingJobScreen } from './MissingJobScreen';
 
 const JOB_LIMIT_MESSAGE = `A job holds up to ${LIMITS.MAX_PHOTOS_PER_JOB} photos.`;
 const ACTION_LIMIT_MESSAGE = `You can add ${LIMITS.MAX_PHOTOS_PER_ACTION} photos at a time. Add these, then take more.`;
+const REMOVE_CONFIRMATION = { title: 'Remove this photo?', message: 'It will not be added to the job.', confirmLabel: 'Remove' };
 
 function buildCaptureTarget(state: RootState, jobId: string): CaptureTarget {
   const workspace = selectWorkspace(state);
@@ -51,6 +53,7 @@ export function PhotoCaptureScreen({ navigation, route }: StackScreenProps<'Phot
   const { jobId } = route.params;
   const { dialogs } = useServices();
   const { store } = useSession();
+  const confirmAction = useConfirmation();
   const job = useJob(jobId);
   const [target] = useState(() => buildCaptureTarget(store.getState(), jobId));
   const capture = usePhotoCapture(target, job?.media ?? []);
@@ -83,6 +86,10 @@ export function PhotoCaptureScreen({ navigation, route }: StackScreenProps<'Phot
 
   async function handleAddPress(): Promise<void> {
     if (await addPhotos()) navigation.goBack();
+  }
+
+  async function removePhoto(draft: PhotoDraft): Promise<void> {
+    if (await confirmAction(REMOVE_CONFIRMATION)) await capture.discardDrafts([draft]);
   }
 
   if (!job && !hasDrafts) return <MissingJobScreen jobId={jobId} />;
@@ -155,7 +162,7 @@ export function PhotoCaptureScreen({ navigation, route }: StackScreenProps<'Phot
             photoNumber={index + 1}
             isRemovable={activity === null}
             onChangeCaption={(caption) => capture.setCaption(draft, caption)}
-            onRemove={() => capture.discardDrafts([draft])}
+            onRemove={() => removePhoto(draft)}
           />
         ))
         .reverse()}

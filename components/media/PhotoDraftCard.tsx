@@ -37,6 +37,7 @@ export function PhotoDraftCard({ draft, photoNumber, isRemovable, onChangeCaptio
         <TextField
           label="Caption (optional)"
           aria-label={`Caption for photo ${photoNumber}`}
+          placeholder="What does it show?"
           value={draft.caption}
           maxLength={LIMITS.MAX_NAME_LENGTH}
           enterKeyHint="done"

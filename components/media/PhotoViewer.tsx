@@ -59,6 +59,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           initialIndex={initialIndex}
           // A decoded photo takes up to 16 MB.
           windowSize={3}
+          maxScale={4}
           gap={spacing.lg}
           tapOnEdgeToItem={false}
           keyExtractor={({ id }) => id}

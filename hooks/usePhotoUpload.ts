@@ -2,8 +2,8 @@ import { showStorageError } from '../components/media/photoToasts';
 import { showToast } from '../components/ui/Toast';
 import { useSession } from '../contexts/SessionContext';
 import type { Media } from '../domain/types';
-import { useConfirmation } from './useConfirmation';
 import type { RootState } from '../store/createStore';
+import { useConfirmation } from './useConfirmation';
 import { useAppSelector } from './useStore';
 
 const DISCARD_CONFIRMATION = {

@@ -4,8 +4,8 @@ import type { DocumentService } from './documents';
 import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { MessagingService } from './messaging';
-import type { ShareService } from './sharing';
 import type { ImageProcessor, PhotoPicker } from './photos';
+import type { ShareService } from './sharing';
 
 export interface DialogButton<Value> {
   label: string;

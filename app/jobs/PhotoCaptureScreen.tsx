@@ -29,7 +29,11 @@ import { MissingJobScreen } from './MissingJobScreen';
 
 const JOB_LIMIT_MESSAGE = `A job holds up to ${LIMITS.MAX_PHOTOS_PER_JOB} photos.`;
 const ACTION_LIMIT_MESSAGE = `You can add ${LIMITS.MAX_PHOTOS_PER_ACTION} photos at a time. Add these, then take more.`;
-const REMOVE_CONFIRMATION = { title: 'Remove this photo?', message: 'It will not be added to the job.', confirmLabel: 'Remove' };
+const REMOVE_CONFIRMATION = {
+  title: 'Remove this photo?',
+  message: 'It will not be added to the job.',
+  confirmLabel: 'Remove',
+};
 
 function buildCaptureTarget(state: RootState, jobId: string): CaptureTarget {
   const workspace = selectWorkspace(state);

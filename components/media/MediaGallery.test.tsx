@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { setUploadProgress } from '../../store/slices/connection';
 import { buildCustomer, buildJob, buildMedia, buildPhotoUpload } from '../../tests/support/builders';
 import { pressButton, renderApp } from '../../tests/support/renderApp';
-import { ErrorResponse } from '../../tests/support/StubServer';
+import { ErrorResponse, withholdResponse } from '../../tests/support/StubServer';
 
 const NOW = new Date(2027, 0, 12, 12);
 const CUSTOMER = buildCustomer();
@@ -165,6 +165,14 @@ describe('the viewer', () => {
 
     expect(screen.getByText('No photos yet')).toBeOnTheScreen();
     expect(app.services.photoFiles.files.size).toBe(0);
+  });
+
+  test('does not offer to discard a photo whose request is in flight', async () => {
+    await queuePhoto(withholdResponse);
+
+    await pressButton('Photo 1, Uploading');
+
+    expect(screen.queryByText('Discard photo')).toBeNull();
   });
 
   test('does not offer to discard an uploaded photo', async () => {

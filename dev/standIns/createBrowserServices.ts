@@ -19,8 +19,8 @@ import { messaging } from './messaging';
 import { network } from './network';
 import { openUrl } from './openUrl';
 import { photoFiles } from './photoFiles';
-import { sharing } from './sharing';
 import { photoPicker } from './photoPicker';
+import { sharing } from './sharing';
 import { storage } from './storage';
 
 /** Keeps each native adapter that works in a browser: AppState follows page visibility, and sign-in opens a popup. */

@@ -21,6 +21,8 @@ export async function uploadNextPhoto(context: SyncContext, orgId: string, signa
   // axios throttles progress events, so the last one can arrive after the request has failed.
   let isInFlight = true;
   const onProgress = (fraction: number) => isInFlight && store.dispatch(setUploadProgress({ mediaId, fraction }));
+  // A photo in flight cannot be discarded, and its first progress event can be late. An offline attempt stays queued.
+  if (!store.getState().connection.syncErrors[orgId]) onProgress(0);
   try {
     await postPhoto(http, { entry, file, signal, onProgress });
     await outbox.acknowledgeEntries([entry]);

@@ -45,6 +45,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Its packages are installed only for a comparison, and its own `npm run typecheck` checks the imports.
+    files: ['benchmarks/peers/**'],
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  {
     files: APP_DIRECTORIES.map((name) => `${name}/**`),
     ignores: ['**/*.test.*'],
     rules: {

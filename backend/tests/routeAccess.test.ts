@@ -73,6 +73,7 @@ const ROUTES_WITHOUT_ORGANIZATION = [
   'DELETE /me',
   'POST /me/password',
   'POST /me/recovery-code',
+  'GET /orgs',
   'POST /orgs',
   'POST /invites/accept',
 ];

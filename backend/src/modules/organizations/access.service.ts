@@ -21,14 +21,15 @@ export interface OrganizationWrite extends Actor {
   logChange(entityType: EntityChange['entityType'], entityId: string): void;
 }
 
+export const isTokenInScope = ({ tokenOrgId }: Caller, orgId: string) => tokenOrgId === null || tokenOrgId === orgId;
+
 /** Returns the caller's active `membership`. Throws if it is absent, or if the API token is another organization's. */
 export function requireAccess<Membership>(
   caller: Caller,
   orgId: string,
   membership: Membership | undefined,
 ): Membership {
-  const isTokenInScope = caller.tokenOrgId === null || caller.tokenOrgId === orgId;
-  if (!membership || !isTokenInScope) {
+  if (!membership || !isTokenInScope(caller, orgId)) {
     throw new ApiError('NOT_A_MEMBER', `caller is not a member of organization ${orgId}`);
   }
   return membership;

@@ -1,8 +1,23 @@
 import { defineRoute } from '../../core/route.js';
-import { createOrganization } from './organizations.service.js';
+import { isTokenInScope } from './access.service.js';
+import { createOrganization, listUserOrganizations } from './organizations.service.js';
 import { organizationFieldsSchema, userOrganizationSchema } from './organizations.validation.js';
 
 export const organizationRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/orgs',
+    tag: 'Organizations',
+    summary: 'List the organizations that the token can access',
+    description: 'An API token gets its one organization.',
+    authentication: 'token',
+    status: 200,
+    result: userOrganizationSchema.array(),
+    async handle({ context, caller }) {
+      const organizations = await listUserOrganizations(context.database, caller.userId);
+      return organizations.filter(({ id }) => isTokenInScope(caller, id));
+    },
+  }),
   defineRoute({
     method: 'post',
     path: '/orgs',

@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 
+import { createApiToken, createOrganization } from '../../../tests/support/access.js';
 import { createUser } from '../../../tests/support/actors.js';
 import { startTestServer } from '../../../tests/support/testServer.js';
 
@@ -24,4 +25,25 @@ test('a name over MAX_NAME_LENGTH is refused with its field and limit', async ()
     .expect(400);
 
   expect(body).toMatchObject({ code: 'VALIDATION_FAILED', field: 'name', limit: 200 });
+});
+
+test("a session lists only its user's organizations", async () => {
+  const user = await createUser(server);
+  const orgId = await createOrganization(user);
+  await createOrganization(await createUser(server));
+
+  const { body } = await user.api.get('/orgs').expect(200);
+
+  expect(body).toMatchObject([{ id: orgId }]);
+});
+
+test("an API token does not list its manager's other organizations", async () => {
+  const manager = await createUser(server);
+  const orgId = await createOrganization(manager);
+  await createOrganization(manager);
+  const apiToken = await createApiToken(server, manager, orgId);
+
+  const { body } = await apiToken.api.get('/orgs').expect(200);
+
+  expect(body).toMatchObject([{ id: orgId }]);
 });

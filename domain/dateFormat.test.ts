@@ -1,6 +1,6 @@
 import { addMinutes, subHours, subMinutes } from 'date-fns';
 
-import { formatDateTime, formatDay, formatRelativeDay, formatTime, formatTimeAgo } from './dateFormat';
+import { formatCompactTime, formatWeekday, formatDateTime, formatDay, formatRelativeDay, formatTime, formatTimeAgo } from './dateFormat';
 
 const NOW = new Date(2027, 0, 12, 23, 30);
 
@@ -27,4 +27,15 @@ test.each([
   [subHours(NOW, 24), `yesterday ${formatTime(NOW)}`],
 ])('the time since %p reads "%s"', (date, expectedText) => {
   expect(formatTimeAgo(date, NOW)).toBe(expectedText);
+});
+
+test.each([
+  [new Date(2027, 0, 12, 9, 30), formatTime],
+  [new Date(2027, 0, 6), formatWeekday],
+])('the compact form of the recent time %p is its time or weekday', (date, formatExpected) => {
+  expect(formatCompactTime(date, NOW)).toBe(formatExpected(date));
+});
+
+test('the compact form of a time seven days ago has the day of the month', () => {
+  expect(formatCompactTime(new Date(2027, 0, 5), NOW)).toContain('5');
 });

@@ -32,6 +32,12 @@ describe('customer', () => {
     expect(services.links.openDirections).toHaveBeenCalledWith({ address: '4 Mill Road', lat: null, lng: null });
   });
 
+  test("a job without an address shows the customer's", async () => {
+    await openJobDetail({ customer: { address: '12 Quarry Lane' } });
+
+    expect(screen.getByText('12 Quarry Lane')).toBeOnTheScreen();
+  });
+
   test('the name opens Customer Detail', async () => {
     await openJobDetail();
 

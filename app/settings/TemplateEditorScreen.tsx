@@ -7,8 +7,8 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { CardList } from '../../components/ui/CardList';
-import { FieldError } from '../../components/ui/FieldError';
 import { FormTextField } from '../../components/ui/FormTextField';
+import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionLabel } from '../../components/ui/SectionLabel';
@@ -42,25 +42,19 @@ export function TemplateEditorScreen({ navigation, route }: StackScreenProps<'Te
     </>
   );
 
-  const listFooter = (
-    <>
-      <NewItemCard form={newItemForm} />
-      <FieldError message={itemsError?.message} />
-      {isManager && template && (
-        <Button label="Delete template" icon="trash-outline" variant="danger" onPress={deleteTemplate} />
-      )}
-    </>
+  const deleteButton = isManager && template && (
+    <IconButton icon="trash-outline" label="Delete template" variant="header" onPress={deleteTemplate} />
   );
 
   return (
     <Screen
-      header={<ScreenHeader title={templateId ? 'Edit template' : 'New template'} onBack={navigation.goBack} />}
+      header={<ScreenHeader title={templateId ? 'Edit template' : 'New template'} onBack={navigation.goBack} actions={deleteButton} />}
       actionBar={<Button label="Save template" disabled={!isManager} isLoading={isSaving} onPress={saveTemplate} />}
     >
       <CardList
         items={items.fields}
         header={listHeader}
-        footer={listFooter}
+        footer={<NewItemCard form={newItemForm} listError={itemsError?.message} />}
         renderRow={({ title }, index) => (
           <EditableItemRow
             title={title}

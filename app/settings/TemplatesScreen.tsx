@@ -1,11 +1,14 @@
+import { StyleSheet } from 'react-native';
+
 import { TemplateRow } from '../../components/templates/TemplateRow';
-import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/CardList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { Text } from '../../components/ui/Text';
+import { spacing } from '../../components/ui/theme';
 import { LIMITS } from '../../constants/rules.generated';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsManager, selectTemplates } from '../../store/selectors';
@@ -44,7 +47,7 @@ export function TemplatesScreen({ navigation }: StackScreenProps<'Templates'>) {
     <Screen header={header} actionBar={actionBar}>
       <CardList
         items={templates}
-        header={<Banner variant="info" message={getListMessage(isManager, isFull)} />}
+        header={<Text variant="detail" color="textSecondary" style={styles.message}>{getListMessage(isManager, isFull)}</Text>}
         renderRow={(template) => (
           <TemplateRow template={template} onPress={isManager ? () => openEditor(template.id) : undefined} />
         )}
@@ -52,3 +55,7 @@ export function TemplatesScreen({ navigation }: StackScreenProps<'Templates'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+});

@@ -4,14 +4,17 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { NewItemForm } from '../../hooks/useItemTitleForm';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { FieldError } from '../ui/FieldError';
 import { FormTextField } from '../ui/FormTextField';
 import { spacing } from '../ui/theme';
 
 interface NewItemCardProps {
   form: NewItemForm;
+  /** An error of the whole list, such as having no items. */
+  listError?: string;
 }
 
-export function NewItemCard({ form }: NewItemCardProps) {
+export function NewItemCard({ form, listError }: NewItemCardProps) {
   const [addTypedItem] = useAsyncAction(form.addTypedItem);
   return (
     <Card style={styles.card}>
@@ -25,6 +28,7 @@ export function NewItemCard({ form }: NewItemCardProps) {
         submitBehavior="submit"
         onSubmitEditing={addTypedItem}
       />
+      <FieldError message={listError} />
       <Button label="Add item" icon="add" variant="tinted" size="small" onPress={addTypedItem} />
     </Card>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Customer, Job } from '../../domain/types';
 import { useJobActions } from '../../hooks/useJobActions';
 import { useCustomer } from '../../hooks/useStore';
+import type { Destination } from '../../services/types';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
@@ -11,6 +12,11 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { sizes, spacing } from '../ui/theme';
 import { ScheduleRow } from './ScheduleRow';
+
+/** The header can truncate a longer description on a narrow phone, so the card repeats it in full. */
+const MAX_HEADER_BIKE_LENGTH = 24;
+
+const hasLocation = ({ address, lat }: Destination) => address !== '' || lat !== null;
 
 function ContactRow({ jobId, customer }: { jobId: string; customer: Customer }) {
   const { navigate } = useNavigation();
@@ -46,16 +52,26 @@ function ContactRow({ jobId, customer }: { jobId: string; customer: Customer }) 
   );
 }
 
-function AddressRow({ job }: { job: Job }) {
+function AddressRow({ destination }: { destination: Destination }) {
   const { openDirections } = useJobActions();
-  if (job.address === '' && job.lat === null) return null;
   return (
     <View style={styles.row}>
       <Icon name="location-outline" size={16} color="textSecondary" />
-      <Text selectable variant="detail" color="textSecondary" style={styles.address}>
-        {job.address || 'Pinned on the map'}
+      <Text selectable variant="detail" color="textSecondary" style={styles.detail}>
+        {destination.address || 'Pinned on the map'}
       </Text>
-      <IconButton icon="navigate" label="Directions" onPress={() => openDirections(job)} />
+      <IconButton icon="navigate" label="Directions" onPress={() => openDirections(destination)} />
+    </View>
+  );
+}
+
+function BikeRow({ bike }: { bike: string }) {
+  return (
+    <View style={styles.row}>
+      <Icon name="bicycle-outline" size={16} color="textSecondary" />
+      <Text selectable variant="detail" color="textSecondary" style={styles.detail}>
+        {bike}
+      </Text>
     </View>
   );
 }
@@ -66,11 +82,13 @@ interface CustomerCardProps {
 
 export function CustomerCard({ job }: CustomerCardProps) {
   const customer = useCustomer(job.customerId);
+  const destination = hasLocation(job) ? job : customer;
   return (
     <ListGroup>
       <View style={styles.customer}>
         {customer && <ContactRow jobId={job.id} customer={customer} />}
-        <AddressRow job={job} />
+        {destination && hasLocation(destination) && <AddressRow destination={destination} />}
+{job.bike.length > MAX_HEADER_BIKE_LENGTH && <BikeRow bike={job.bike} />}
       </View>
       <ScheduleRow job={job} />
     </ListGroup>
@@ -81,5 +99,5 @@ const styles = StyleSheet.create({
   customer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   contact: { flex: 1, minHeight: sizes.touchTarget },
-  address: { flex: 1 },
+  detail: { flex: 1 },
 });

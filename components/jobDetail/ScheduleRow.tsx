@@ -24,7 +24,7 @@ function ScheduledTime({ label, time }: { label: string; time: string | null }) 
           <Text variant="detail" weight="semibold">
             {formatRelativeDay(time, today)}
           </Text>
-          <Text variant="detail" weight="semibold">
+          <Text variant="detail">
             {formatTime(time)}
           </Text>
         </View>

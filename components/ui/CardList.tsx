@@ -41,7 +41,7 @@ export function CardList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
+      ListFooterComponentStyle={[styles.footer, items.length > 0 && styles.footerAfterRows]}
       ListEmptyComponent={emptyState && <View>{emptyState}</View>}
       initialNumToRender={15}
       // On Android, clipping takes the focus from an input that leaves the viewport.
@@ -55,7 +55,8 @@ export function CardList<Item extends { id: string }>({
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { padding: spacing.md },
   header: { gap: spacing.md, marginBottom: spacing.md },
-  footer: { gap: spacing.md, marginTop: spacing.md },
+  footer: { gap: spacing.md },
+  footerAfterRows: { marginTop: spacing.md },
   row: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },

@@ -34,7 +34,8 @@ export function buildOrganization(fields: Partial<Organization> = {}): Organizat
 
 export function buildMember(fields: Partial<Member> = {}): Member {
   const defaults = { userId: USER_ID, active: true, displayName: 'Mia Okafor', phone: null };
-  return { id: randomUUID(), orgId: ORG_ID, role: 'manager', ...defaults, ...fields };
+  // A user has one membership, so a second build for the same user replaces the first in a change feed.
+  return { id: fields.userId ?? USER_ID, orgId: ORG_ID, role: 'manager', ...defaults, ...fields };
 }
 
 export function buildCustomer(fields: Partial<Customer> = {}): Customer {

@@ -1,7 +1,12 @@
 import { LIMITS } from '../constants/rules.generated';
 import { buildTextBody, formatSentTextNote, getDefaultTopic, textBodySchema } from './customerTexts';
 
-const FIELDS = { customerName: 'Harbor Bakery', senderName: 'Sam Okafor', organizationName: 'Lakeside Cycles', bike: 'Tern GSD' };
+const FIELDS = {
+  customerName: 'Harbor Bakery',
+  senderName: 'Sam Okafor',
+  organizationName: 'Lakeside Cycles',
+  bike: 'Tern GSD',
+};
 const MAX_BODY_LENGTH = LIMITS.MAX_NOTE_LENGTH - formatSentTextNote('').length;
 
 test.each([
@@ -13,7 +18,9 @@ test.each([
 });
 
 test('a text names the customer, the sender, the workshop and the bike', () => {
-  expect(buildTextBody('ready', FIELDS)).toBe("Hi Harbor Bakery, it's Sam from Lakeside Cycles. Your bike (Tern GSD) is ready.");
+  expect(buildTextBody('ready', FIELDS)).toBe(
+    "Hi Harbor Bakery, it's Sam from Lakeside Cycles. Your bike (Tern GSD) is ready.",
+  );
 });
 
 test('a text omits an empty bike description', () => {

@@ -1,6 +1,14 @@
 import { addMinutes, subHours, subMinutes } from 'date-fns';
 
-import { formatCompactTime, formatWeekday, formatDateTime, formatDay, formatRelativeDay, formatTime, formatTimeAgo } from './dateFormat';
+import {
+  formatCompactTime,
+  formatDateTime,
+  formatDay,
+  formatRelativeDay,
+  formatTime,
+  formatTimeAgo,
+  formatWeekday,
+} from './dateFormat';
 
 const NOW = new Date(2027, 0, 12, 23, 30);
 

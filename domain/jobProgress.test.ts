@@ -16,7 +16,13 @@ const listStates = (job) => listProgressSteps(job).map(({ status, state }) => `$
 test('steps before the current status are completed, and later ones are not reached', () => {
   const job = buildJobWithHistory(['collected', 'in_progress']);
 
-  expect(listStates(job)).toEqual(['booked completed', 'collected completed', 'in_progress current', 'ready notReached', 'delivered notReached']);
+  expect(listStates(job)).toEqual([
+    'booked completed',
+    'collected completed',
+    'in_progress current',
+    'ready notReached',
+    'delivered notReached',
+  ]);
 });
 
 test('the booked step has the creation time of the job', () => {

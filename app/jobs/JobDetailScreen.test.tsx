@@ -1,6 +1,15 @@
 import { act, screen, within } from '@testing-library/react-native';
 
-import { buildCustomer, buildJob, buildMember, buildNote, buildNoteCreate, buildServiceItem, buildStatusEvent, CREATED_AT } from '../../tests/support/builders';
+import {
+  buildCustomer,
+  buildJob,
+  buildMember,
+  buildNote,
+  buildNoteCreate,
+  buildServiceItem,
+  buildStatusEvent,
+  CREATED_AT,
+} from '../../tests/support/builders';
 import { openJobDetail } from '../../tests/support/openJobDetail';
 import { pressButton, pressControl } from '../../tests/support/renderApp';
 
@@ -25,7 +34,10 @@ describe('customer', () => {
   });
 
   test("Directions lead to the job's address, not the customer's", async () => {
-    const { services } = await openJobDetail({ job: { address: '4 Mill Road' }, customer: { address: '12 Quarry Lane' } });
+    const { services } = await openJobDetail({
+      job: { address: '4 Mill Road' },
+      customer: { address: '12 Quarry Lane' },
+    });
 
     await pressButton('Directions');
 
@@ -62,7 +74,10 @@ describe('status', () => {
     const formerMember = buildMember({ userId: 'former-user', displayName: 'Jonas Weber', active: false });
     const statusEvents = [buildStatusEvent({ byUserId: formerMember.userId })];
 
-    await openJobDetail({ job: { status: 'collected', statusEvents }, snapshot: { members: [buildMember(), formerMember] } });
+    await openJobDetail({
+      job: { status: 'collected', statusEvents },
+      snapshot: { members: [buildMember(), formerMember] },
+    });
 
     expect(screen.getByRole('listitem', { name: /Jonas Weber/ })).toHaveTextContent(/Collected/);
   });

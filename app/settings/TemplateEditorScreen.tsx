@@ -48,7 +48,13 @@ export function TemplateEditorScreen({ navigation, route }: StackScreenProps<'Te
 
   return (
     <Screen
-      header={<ScreenHeader title={templateId ? 'Edit template' : 'New template'} onBack={navigation.goBack} actions={deleteButton} />}
+      header={
+        <ScreenHeader
+          title={templateId ? 'Edit template' : 'New template'}
+          onBack={navigation.goBack}
+          actions={deleteButton}
+        />
+      }
       actionBar={<Button label="Save template" disabled={!isManager} isLoading={isSaving} onPress={saveTemplate} />}
     >
       <CardList

@@ -29,7 +29,9 @@ test('a new template is listed as pending', async () => {
   await pressButton('Add item');
   await pressButton('Save template');
 
-  expect(screen.getByRole('button', { name: 'Full service, 1 item' })).toContainElement(screen.getByLabelText('Waiting to sync'));
+  expect(screen.getByRole('button', { name: 'Full service, 1 item' })).toContainElement(
+    screen.getByLabelText('Waiting to sync'),
+  );
 });
 
 test('a template needs a name and an item', async () => {

@@ -47,7 +47,11 @@ export function TemplatesScreen({ navigation }: StackScreenProps<'Templates'>) {
     <Screen header={header} actionBar={actionBar}>
       <CardList
         items={templates}
-        header={<Text variant="detail" color="textSecondary" style={styles.message}>{getListMessage(isManager, isFull)}</Text>}
+        header={
+          <Text variant="detail" color="textSecondary" style={styles.message}>
+            {getListMessage(isManager, isFull)}
+          </Text>
+        }
         renderRow={(template) => (
           <TemplateRow template={template} onPress={isManager ? () => openEditor(template.id) : undefined} />
         )}

@@ -88,7 +88,7 @@ export function CustomerCard({ job }: CustomerCardProps) {
       <View style={styles.customer}>
         {customer && <ContactRow jobId={job.id} customer={customer} />}
         {destination && hasLocation(destination) && <AddressRow destination={destination} />}
-{job.bike.length > MAX_HEADER_BIKE_LENGTH && <BikeRow bike={job.bike} />}
+        {job.bike.length > MAX_HEADER_BIKE_LENGTH && <BikeRow bike={job.bike} />}
       </View>
       <ScheduleRow job={job} />
     </ListGroup>

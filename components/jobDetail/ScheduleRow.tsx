@@ -24,9 +24,7 @@ function ScheduledTime({ label, time }: { label: string; time: string | null }) 
           <Text variant="detail" weight="semibold">
             {formatRelativeDay(time, today)}
           </Text>
-          <Text variant="detail">
-            {formatTime(time)}
-          </Text>
+          <Text variant="detail">{formatTime(time)}</Text>
         </View>
       ) : (
         <Text variant="detail" weight="medium" color="textSecondary">

@@ -9,7 +9,10 @@ async function openJobDetail(page: Page) {
   await getButton(page, 'Change status').waitFor();
 }
 
-test('check 11: a mechanic has no Edit, Delete or "+" button, and a manager has all three', async ({ workshop, openDevice }) => {
+test('check 11: a mechanic has no Edit, Delete or "+" button, and a manager has all three', async ({
+  workshop,
+  openDevice,
+}) => {
   const sam = await workshop.addMember('Sam Okafor');
   await workshop.createJob({ assignedMechanicId: sam.id });
   const mechanic = await openDevice({ user: sam });
@@ -26,7 +29,10 @@ test('check 11: a mechanic has no Edit, Delete or "+" button, and a manager has 
   await expect(mechanic.page.getByRole('button', { name: /Edit|Delete/ })).toHaveCount(0);
 });
 
-test("an offline tick survives a restart and reaches a second device with the mechanic's name", async ({ workshop, openDevice }) => {
+test("an offline tick survives a restart and reaches a second device with the mechanic's name", async ({
+  workshop,
+  openDevice,
+}) => {
   const sam = await workshop.addMember('Sam Okafor');
   await workshop.createJob({ assignedMechanicId: sam.id, itemTitles: ['Replace chain', 'Index gears'] });
   const mechanic = await openDevice({ user: sam });
@@ -43,7 +49,10 @@ test("an offline tick survives a restart and reaches a second device with the me
   await expect(manager.page.getByRole('checkbox', { name: 'Index gears, ticked by Sam' })).toBeChecked();
 });
 
-test('a template created in Settings is added to a job with one tap on a second device', async ({ workshop, openDevice }) => {
+test('a template created in Settings is added to a job with one tap on a second device', async ({
+  workshop,
+  openDevice,
+}) => {
   const job = await workshop.createJob();
   const { page } = await openDevice({ user: workshop.manager });
   const secondDevice = await openDevice({ user: workshop.manager });
@@ -60,7 +69,9 @@ test('a template created in Settings is added to a job with one tap on a second 
   await getButton(secondDevice.page, 'Checklist').click();
   await getButton(secondDevice.page, 'Add template Brake service').click();
 
-  await expect.poll(() => workshop.getJob(job.id)).toMatchObject({ serviceItems: [{ title: 'Replace pads' }, { title: 'Bleed brakes' }] });
+  await expect
+    .poll(() => workshop.getJob(job.id))
+    .toMatchObject({ serviceItems: [{ title: 'Replace pads' }, { title: 'Bleed brakes' }] });
 });
 
 test('a reordered and renamed checklist appears on a second device', async ({ workshop, openDevice }) => {
@@ -120,5 +131,7 @@ test('a text that the user confirms is stored as a customer note', async ({ work
   await getButton(page, 'Yes, I sent it').click();
 
   await expect.poll(() => openedUrls).toEqual(['sms:8025550142?body=Ready%20%26%20waiting']);
-  await expect.poll(() => workshop.getJob(job.id)).toMatchObject({ notes: [{ kind: 'customer', body: 'Text sent: Ready & waiting' }] });
+  await expect
+    .poll(() => workshop.getJob(job.id))
+    .toMatchObject({ notes: [{ kind: 'customer', body: 'Text sent: Ready & waiting' }] });
 });

@@ -5,7 +5,12 @@ import { pressButton, pressControl, renderApp } from './renderApp';
 type JobOptions = NonNullable<Parameters<typeof renderApp>[0]> & { job?: Partial<Job>; customer?: Partial<Customer> };
 
 /** Renders the Jobs tab with one unscheduled job of Nora Whitfield, which is assigned to the user. */
-export async function renderAppWithJob({ job: jobFields, customer: customerFields, snapshot, ...options }: JobOptions = {}) {
+export async function renderAppWithJob({
+  job: jobFields,
+  customer: customerFields,
+  snapshot,
+  ...options
+}: JobOptions = {}) {
   const customer = buildCustomer({ phone: '(802) 555-0142', ...customerFields });
   const job = buildJob({ customerId: customer.id, assignedMechanicId: USER_ID, ...jobFields });
   const jobs = [job, ...(snapshot?.jobs ?? [])];

@@ -17,6 +17,11 @@ function defineOperation<Op extends string, Payload extends z.ZodRawShape>(op: O
   return z.object({ id: idSchema, op: z.literal(op), createdAt: dateTimeSchema, payload: z.object(payload) });
 }
 
+/** For a create with optional fields: a misspelled field is an error, so that its value is not lost. */
+function defineStrictOperation<Op extends string, Payload extends z.ZodRawShape>(op: Op, payload: Payload) {
+  return defineOperation(op, {}).extend({ payload: z.strictObject(payload) });
+}
+
 const jobId = idSchema;
 const customerId = idSchema;
 const serviceItemId = idSchema;
@@ -24,7 +29,7 @@ const templateId = idSchema;
 
 export const operationSchema = z
   .discriminatedUnion('op', [
-    defineOperation('job.create', {
+    defineStrictOperation('job.create', {
       jobId,
       ...jobFieldsSchema.partial().shape,
       customerId,
@@ -46,7 +51,7 @@ export const operationSchema = z
     defineOperation('serviceItem.reorder', { jobId, serviceItemId, position: serviceItemPositionSchema }),
     defineOperation('serviceItem.delete', { jobId, serviceItemId }),
     defineOperation('serviceItem.setDone', { jobId, serviceItemId, done: z.boolean() }),
-    defineOperation('customer.create', { customerId, ...newCustomerSchema.shape }),
+    defineStrictOperation('customer.create', { customerId, ...newCustomerSchema.shape }),
     defineOperation('customer.update', {
       customerId,
       changedFields: customerFieldsSchema.partial(),

@@ -49,6 +49,11 @@ test.each([
   ['a NUL character', () => buildNoteCreate('a\0b')],
   ['an unpaired surrogate', () => buildNoteCreate('a\ud800')],
   ['a body over MAX_NOTE_LENGTH', () => buildNoteCreate('x'.repeat(2001))],
+  ['a misspelled job field', () => buildJobCreate({ dropOffAt: '2026-05-01T10:00:00Z' })],
+  [
+    'a misspelled customer field',
+    () => buildOperation('customer.create', { customerId: randomUUID(), name: 'Ida', tel: '0123' }),
+  ],
   ['an unknown op', () => ({ ...buildNoteCreate('x'), op: 'note.archive' })],
   ['no payload', () => ({ id: randomUUID(), op: 'note.create' })],
   ['an invalid createdAt', () => ({ ...buildNoteCreate('x'), createdAt: '2026-02-30T10:00:00Z' })],

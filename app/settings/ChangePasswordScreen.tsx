@@ -12,7 +12,7 @@ import { showServerError } from '../../components/ui/showServerError';
 import { showToast } from '../../components/ui/Toast';
 import { LIMITS } from '../../constants/rules.generated';
 import { newPasswordSchema, passwordSchema } from '../../domain/fieldSchemas';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useScreenAction } from '../../hooks/useScreenAction';
 import { useChangePasswordMutation } from '../../store/endpoints/account';
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -22,7 +22,7 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
   const [changePassword] = useChangePasswordMutation();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { currentPassword: '', newPassword: '' } });
 
-  const [submitForm, isSaving] = useAsyncAction(
+  const [submitForm, isSaving] = useScreenAction(
     form.handleSubmit(async (values) => {
       const { error } = await changePassword(values);
       if (error) return showServerError(form, error);

@@ -73,7 +73,7 @@ export function CustomerImportScreen({ navigation }: StackScreenProps<'CustomerI
           <EmptyState
             icon="checkmark"
             title={`${formatCount(state.report.newCount, 'customer')} added`}
-            message="Your customer list is up to date, and ready to book jobs from."
+            message="You can book jobs for them straight away."
           />
           <ImportCounts report={state.report} />
           <SkippedSections report={state.report} />

@@ -52,7 +52,7 @@ export function DataExportScreen({ navigation }: StackScreenProps<'DataExport'>)
       <FormCard
         icon="bicycle"
         title="Jobs"
-        description="Every open and finished job, with its checklist, report and notes. Photos are not included."
+        description="Every open and finished job, with its checklist, report and notes. Photos are listed, not attached."
       >
         <ExportButton kind="jobs" />
       </FormCard>

@@ -13,10 +13,10 @@ import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { organizationNameSchema } from '../../domain/fieldSchemas';
 import { SCOPE_LABELS } from '../../domain/jobFilters';
 import type { Scope } from '../../domain/types';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
+import { useScreenAction } from '../../hooks/useScreenAction';
 import type { StackScreenProps } from '../navigation/routes';
 
 const formSchema = z.object({ name: organizationNameSchema, defaultScope: z.custom<Scope>() });
@@ -33,7 +33,7 @@ export function OrganizationSettingsScreen({ navigation }: StackScreenProps<'Org
   const { value: scope, onChange: setScope } = useController({ control, name: 'defaultScope' }).field;
   const { skipConfirmation } = useDiscardConfirmation(isDirty);
 
-  const [submitForm, isSaving] = useAsyncAction(
+  const [submitForm, isSaving] = useScreenAction(
     handleSubmit(async ({ name, defaultScope }) => {
       // An untouched field is omitted, so that another manager's change to it survives.
       const payload = { ...(dirtyFields.name && { name }), ...(dirtyFields.defaultScope && { defaultScope }) };
@@ -48,7 +48,7 @@ export function OrganizationSettingsScreen({ navigation }: StackScreenProps<'Org
       header={<ScreenHeader title="Organization settings" onBack={navigation.goBack} />}
       actionBar={<Button label="Save" disabled={!isDirty} isLoading={isSaving} onPress={submitForm} />}
     >
-      <FormCard icon="business" title="Your workshop" description="Everyone on the team sees this name.">
+      <FormCard icon="business" title="Your workshop" description="The whole team sees this name.">
         <FormTextField control={control} name="name" label="Organization name" autoCapitalize="words" />
       </FormCard>
       <FormCard

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { FlaggedGroupCard } from '../../components/sync/FlaggedGroupCard';
 import { OverwriteNoticeCard } from '../../components/sync/OverwriteNoticeCard';
@@ -34,6 +34,10 @@ function renderItem({ item }: { item: Item }) {
   return <QueuedEntryCard entry={item.entry} />;
 }
 
+function ItemSeparator() {
+  return <View style={styles.separator} />;
+}
+
 export function SyncStatusScreen({ navigation }: StackScreenProps<'SyncStatus'>) {
   const paddingBottom = useBottomClearance();
   const { entries, notices } = useAppSelector((state) => state.outbox);
@@ -45,9 +49,10 @@ export function SyncStatusScreen({ navigation }: StackScreenProps<'SyncStatus'>)
         sections={sections}
         renderItem={renderItem}
         renderSectionHeader={({ section }) => (
-          <SectionLabel title={section.key} detail={section.data.length.toLocaleString()} />
+          <SectionLabel title={section.key} detail={section.data.length.toLocaleString()} style={styles.sectionLabel} />
         )}
         stickySectionHeadersEnabled={false}
+        ItemSeparatorComponent={ItemSeparator}
         ListHeaderComponent={SyncSummaryCard}
         ListEmptyComponent={
           <EmptyState
@@ -63,5 +68,7 @@ export function SyncStatusScreen({ navigation }: StackScreenProps<'SyncStatus'>)
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  content: { flexGrow: 1, padding: spacing.md },
+  sectionLabel: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+  separator: { height: spacing.sm },
 });

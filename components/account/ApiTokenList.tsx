@@ -80,12 +80,7 @@ export function ApiTokenList() {
   return (
     <ListGroup>
       {apiTokens.length === 0 && (
-        <ListRow
-          icon="key-outline"
-          iconColor="neutral"
-          title="No tokens yet"
-          subtitle="Create one for each system that you connect."
-        />
+        <ListRow icon="key-outline" iconColor="neutral" title="No tokens yet" subtitle="Create one for each system." />
       )}
       {apiTokens.map((apiToken) => (
         <ApiTokenRow key={apiToken.id} apiToken={apiToken} />

@@ -17,7 +17,8 @@ interface ColumnSheetProps {
 export function ColumnSheet({ field, columns, initialIndexes, onClose }: ColumnSheetProps) {
   const [indexes, setIndexes] = useState(initialIndexes);
   const isJoined = field === 'name' || field === 'address';
-  const usableColumns = columns.filter(({ index, sample }) => sample !== '' || initialIndexes.includes(index));
+  const mappedColumns = initialIndexes.flatMap((index) => columns[index] ?? []);
+  const otherColumns = columns.filter(({ index, sample }) => sample !== '' && !initialIndexes.includes(index));
 
   function toggleColumn(index: number) {
     setIndexes((current) =>
@@ -31,7 +32,7 @@ export function ColumnSheet({ field, columns, initialIndexes, onClose }: ColumnS
       subtitle={isJoined ? 'Joined in the order you tick them' : 'The first one with a value is used'}
       onClose={() => onClose(indexes)}
     >
-      {usableColumns.map((column) => (
+      {[...mappedColumns, ...otherColumns].map((column) => (
         <OptionRow
           key={column.index}
           role="checkbox"

@@ -36,7 +36,7 @@ export function MappingGroup({ columns, mapping, disabled, onChange }: MappingGr
 
   function formatColumns(field: CustomerImportField): string {
     const mappedColumns = getIndexes(field).flatMap((index) => columns[index] ?? []);
-    return mappedColumns.map(formatColumnName).join(' + ') || 'No column';
+    return mappedColumns.map(formatColumnName).join(', ') || 'No column';
   }
 
   function closeSheet(field: CustomerImportField, indexes: number[]) {

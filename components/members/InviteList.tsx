@@ -36,7 +36,7 @@ export function InviteList({ onSelect }: InviteListProps) {
           icon="key-outline"
           iconColor="neutral"
           title="No open invites"
-          subtitle="Invite someone to get a code that they can join with."
+          subtitle="Each invite is a code that works once."
         />
       )}
       {invites.map((invite) => (

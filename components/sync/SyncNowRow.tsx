@@ -5,13 +5,17 @@ import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { SYNC_STATUS_DETAILS } from './syncStatusDetails';
 
-export function SyncNowRow() {
+interface SyncNowRowProps {
+  hasIcon?: boolean;
+}
+
+export function SyncNowRow({ hasIcon = true }: SyncNowRowProps) {
   const { icon, color } = SYNC_STATUS_DETAILS[useSyncState().status];
   const { queuedLabel, lastSyncLabel } = useQueueSummary();
   const { syncNow, isSyncing } = useSyncNow();
   return (
     <ListRow
-      icon={icon}
+      icon={hasIcon ? icon : undefined}
       iconColor={color}
       title={queuedLabel}
       subtitle={lastSyncLabel}

@@ -1,20 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useQueueSummary } from '../../hooks/useQueueSummary';
-import { useSyncNow } from '../../hooks/useSyncNow';
 import { useSyncState } from '../../hooks/useSyncState';
-import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/theme';
+import { SyncNowRow } from './SyncNowRow';
 import { SYNC_STATUS_DETAILS } from './syncStatusDetails';
 
 export function SyncSummaryCard() {
   const { icon, color, title, message } = SYNC_STATUS_DETAILS[useSyncState().status];
-  const { queuedLabel, lastSyncLabel } = useQueueSummary();
-  const { syncNow, isSyncing } = useSyncNow();
 
   return (
     <ListGroup>
@@ -27,11 +22,7 @@ export function SyncSummaryCard() {
           </Text>
         </View>
       </View>
-      <ListRow
-        title={queuedLabel}
-        subtitle={lastSyncLabel}
-        trailing={<Button label="Sync now" variant="tinted" size="small" isLoading={isSyncing} onPress={syncNow} />}
-      />
+      <SyncNowRow hasIcon={false} />
     </ListGroup>
   );
 }

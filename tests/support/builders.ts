@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { OverwriteNotice } from '../../domain/outbox/conflicts';
 import type { Change, ChangeOf, OutboxEntry } from '../../domain/outbox/entries';
 import type {
   Customer,
@@ -146,4 +147,16 @@ export function buildPhotoUpload(jobId: string, fileName = 'photo.jpg'): ChangeO
     op: 'media.upload',
     payload: { jobId, mediaId: randomUUID(), fileName, caption: null, width: 2048, height: 1536 },
   };
+}
+
+export function buildNotice(fields: Partial<OverwriteNotice> = {}): OverwriteNotice {
+  const header = {
+    id: randomUUID(),
+    orgId: ORG_ID,
+    entityId: randomUUID(),
+    subject: '#1 Nora Whitfield',
+    createdAt: CREATED_AT,
+  };
+  const lostChange = { entityType: 'job', field: 'requirements', lostValues: { requirements: 'Fit new tyres' } };
+  return { ...header, ...lostChange, ...fields } as OverwriteNotice;
 }

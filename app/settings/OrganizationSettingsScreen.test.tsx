@@ -1,0 +1,32 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton, pressControl } from '../../tests/support/renderApp';
+import { renderSettings } from '../../tests/support/renderSettings';
+
+test('a rename is queued without the untouched scope', async () => {
+  const app = await renderSettings([/^Organization settings/]);
+  fireEvent.changeText(screen.getByLabelText('Organization name'), ' Hilltop Bikes ');
+
+  await pressButton('Save');
+
+  expect(app.listOutboxEntries().map(({ payload }) => payload)).toEqual([{ name: 'Hilltop Bikes' }]);
+});
+
+test('a new default scope is queued without the untouched name', async () => {
+  const app = await renderSettings([/^Organization settings/, /^Default scope/]);
+  await pressControl('radio', /^Customer/);
+
+  await pressButton('Save');
+
+  expect(app.listOutboxEntries().map(({ payload }) => payload)).toEqual([{ defaultScope: 'customer' }]);
+});
+
+test('a failed write keeps the typed name', async () => {
+  const app = await renderSettings([/^Organization settings/]);
+  fireEvent.changeText(screen.getByLabelText('Organization name'), 'Hilltop Bikes');
+  app.services.storage.failOnce('write', 'outbox/');
+
+  await pressButton('Save');
+
+  expect(screen.getByDisplayValue('Hilltop Bikes')).toBeOnTheScreen();
+});

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { ContactCard } from '../../components/customers/ContactCard';
 import { useDeleteCustomer } from '../../components/customers/useDeleteCustomer';
 import { CustomerJobList } from '../../components/jobs/CustomerJobList';
-import { PendingIcon } from '../../components/sync/PendingIcon';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
@@ -11,6 +10,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { spacing } from '../../components/ui/theme';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppSelector, useCustomer } from '../../hooks/useStore';
 import { selectIsManager } from '../../store/selectors';
 import type { StackScreenProps } from '../navigation/routes';
@@ -19,7 +19,7 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
   const { customerId } = route.params;
   const customer = useCustomer(customerId);
   const isManager = useAppSelector(selectIsManager);
-  const deleteCustomer = useDeleteCustomer();
+  const [deleteCustomer] = useAsyncAction(useDeleteCustomer());
 
   if (!customer) {
     return (
@@ -38,8 +38,7 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
     <ScrollScreen
       header={
         <ScreenHeader
-          eyebrow="Customer"
-          title={customer.name}
+          title="Customer"
           onBack={navigation.goBack}
           actions={
             isManager && <IconButton icon="pencil" label="Edit customer" variant="header" onPress={openEditor} />
@@ -48,9 +47,6 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
       }
       actionBar={isManager && <Button label="New job" icon="add" onPress={openJobEditor} />}
     >
-      <SectionLabel title="Contact">
-        <PendingIcon entityId={customerId} />
-      </SectionLabel>
       <ContactCard customer={customer} />
       <SectionLabel title="Jobs" />
       <CustomerJobList customerId={customerId} />

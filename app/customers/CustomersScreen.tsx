@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
 import { searchCustomers } from '../../domain/booking/customerSearch';
 import { formatCount } from '../../domain/text';
+import { useOrganization } from '../../hooks/useOrganization';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCustomerIndex } from '../../store/customerSelectors';
 import { selectIsManager } from '../../store/selectors';
@@ -20,6 +21,7 @@ const NO_MATCHES = (
 
 export function CustomersScreen({ navigation }: StackScreenProps<'Customers'>) {
   const index = useAppSelector(selectCustomerIndex);
+  const organization = useOrganization();
   const isManager = useAppSelector(selectIsManager);
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
@@ -28,7 +30,7 @@ export function CustomersScreen({ navigation }: StackScreenProps<'Customers'>) {
   const header = (
     <ScreenHeader
       title="Customers"
-      eyebrow={formatCount(index.length, 'customer')}
+      eyebrow={organization.name}
       onBack={navigation.goBack}
       actions={
         isManager && (
@@ -44,7 +46,7 @@ export function CustomersScreen({ navigation }: StackScreenProps<'Customers'>) {
       {index.length > 0 && (
         <SearchField
           label="Search customers"
-          placeholder="Name, phone, email, address"
+          placeholder={`Search ${formatCount(index.length, 'customer')}`}
           value={searchText}
           onChangeText={setSearchText}
         />

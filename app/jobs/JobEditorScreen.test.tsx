@@ -82,6 +82,18 @@ describe('customer', () => {
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('');
   });
 
+  test('choosing the same customer again keeps the pin that was placed for the job', async () => {
+    const app = await editJob({ snapshot: { jobs: [{ ...job, ...GEOCODED_PIN }] } });
+    await pressButton(/^Change customer/);
+    await typeText('Customer', 'whit');
+    await pressButton(/^Nora Whitfield, \(802\)/);
+    await typeText('Bike', 'Brompton');
+
+    await pressButton('Save job');
+
+    expect(getLastPayload(app).changedFields).toEqual({ bike: 'Brompton' });
+  });
+
   test('a known phone number offers its customer', async () => {
     await startJob('Mrs W');
     await typeText('Phone', '+1 802 555 0142');

@@ -1,9 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+
 import { useServices } from '../../contexts/ServicesContext';
 import type { Customer } from '../../domain/types';
 import { useJobActions } from '../../hooks/useJobActions';
+import { PendingIcon } from '../sync/PendingIcon';
+import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { spacing } from '../ui/theme';
 import { showToast } from '../ui/Toast';
 
 interface ContactCardProps {
@@ -11,7 +17,7 @@ interface ContactCardProps {
 }
 
 export function ContactCard({ customer }: ContactCardProps) {
-  const { phone, email, address, lat } = customer;
+  const { id, name, phone, email, address, lat } = customer;
   const { links } = useServices();
   const { callCustomer, openDirections } = useJobActions();
 
@@ -22,6 +28,20 @@ export function ContactCard({ customer }: ContactCardProps) {
 
   return (
     <ListGroup>
+      <View style={styles.header}>
+        <Avatar name={name} size={56} />
+        <View style={styles.name}>
+          <Text role="heading" variant="cardTitle" selectable>
+            {name}
+          </Text>
+          {!phone && !email && !address && (
+            <Text variant="detail" color="textSecondary">
+              No contact details yet
+            </Text>
+          )}
+        </View>
+        <PendingIcon entityId={id} />
+      </View>
       {phone !== '' && (
         <ListRow
           title={phone}
@@ -43,9 +63,11 @@ export function ContactCard({ customer }: ContactCardProps) {
           trailing={<IconButton icon="navigate" label="Directions" onPress={() => openDirections(customer)} />}
         />
       )}
-      {phone === '' && email === null && address === '' && (
-        <ListRow title="No contact details" subtitle="A manager can add a phone number, email or address." />
-      )}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  name: { flex: 1 },
+});

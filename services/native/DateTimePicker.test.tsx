@@ -4,6 +4,13 @@ import { Platform } from 'react-native';
 
 import { DateTimePicker } from './DateTimePicker';
 
+// On Android the package requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'SystemPicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const INITIAL_VALUE = new Date(2027, 0, 12, 9, 0);
 const CHOSEN_DAY = new Date(2027, 0, 15, 9, 0);
 const CHOSEN_DAY_AND_TIME = new Date(2027, 0, 15, 16, 30);

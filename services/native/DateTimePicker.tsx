@@ -11,7 +11,7 @@ function IosPicker({ title, mode, initialValue, onConfirm, onCancel }: DateTimeP
   const { colors, scheme } = useTheme();
   const [value, setValue] = useState(initialValue);
   return (
-    <Sheet title={title} onClose={onCancel}>
+    <Sheet title={title} isContentDraggable={false} onClose={onCancel}>
       <SystemPicker
         mode={mode}
         display="inline"

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { reportRecovery, showStorageError } from '../components/media/photoToasts';
+import { reportRecovery } from '../components/media/reportRecovery';
+import { showStorageError } from '../components/sync/showStorageError';
 import { showToast } from '../components/ui/Toast';
 import { usePhotoDrafts } from '../contexts/PhotoDraftsContext';
 import { type CaptureTarget, getCaptureLimit, type PhotoDraft, type PhotoSource } from '../domain/photos';

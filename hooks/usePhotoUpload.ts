@@ -1,4 +1,4 @@
-import { showStorageError } from '../components/media/photoToasts';
+import { showStorageError } from '../components/sync/showStorageError';
 import { showToast } from '../components/ui/Toast';
 import { useSession } from '../contexts/SessionContext';
 import type { Media } from '../domain/types';

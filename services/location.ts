@@ -14,6 +14,4 @@ export interface LocationService {
   /** Resolves to null when location is switched off or no position arrives in time. */
   getPosition(): Promise<Position | null>;
   watchPosition(listener: (position: Position) => void): Unsubscribe;
-  /** Opens the system settings, where the user can change the permission. */
-  openSettings(): Promise<void>;
 }

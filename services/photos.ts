@@ -8,7 +8,6 @@ export interface PhotoPicker {
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PickResult>;
   /** Resolves to the result of a picker that was open when Android ended the activity. Returns each result once. */
   getPendingUris(): Promise<string[]>;
-  openSettings(): Promise<void>;
 }
 
 export interface ImageProcessor {

@@ -48,6 +48,8 @@ export interface LinkService {
   openDialer(phone: string): Promise<boolean>;
   openDirections(destination: Destination): Promise<boolean>;
   openEmail(recipient: string): Promise<boolean>;
+  /** Opens the app's page in the system settings, where the user can change a permission. */
+  openSettings(): Promise<boolean>;
 }
 
 /** Everything that the entry point hands to the root component. */

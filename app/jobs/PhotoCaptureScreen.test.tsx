@@ -132,7 +132,7 @@ test.each([
   await pressButton('Open Settings');
 
   expect(screen.getByText(title)).toBeOnTheScreen();
-  expect(app.services.photoPicker.openSettings).toHaveBeenCalled();
+  expect(app.services.links.openSettings).toHaveBeenCalled();
 });
 
 test('a camera that fails to open is reported', async () => {

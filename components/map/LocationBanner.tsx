@@ -12,10 +12,10 @@ interface LocationBannerProps {
 }
 
 export function LocationBanner({ status }: LocationBannerProps) {
-  const { location } = useServices();
+  const { links } = useServices();
   const message = MESSAGES[status];
   if (!message) return null;
   return (
-    <Banner variant="info" message={message} action={{ label: 'Settings', onPress: () => location.openSettings() }} />
+    <Banner variant="info" message={message} action={{ label: 'Settings', onPress: () => links.openSettings() }} />
   );
 }

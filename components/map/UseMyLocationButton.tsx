@@ -16,7 +16,7 @@ interface UseMyLocationButtonProps {
 }
 
 export function UseMyLocationButton({ onLocate }: UseMyLocationButtonProps) {
-  const { location } = useServices();
+  const { links, location } = useServices();
   const [status, setStatus] = useState<'idle' | 'locating' | keyof typeof WARNINGS>('idle');
 
   async function locateUser() {
@@ -42,7 +42,7 @@ export function UseMyLocationButton({ onLocate }: UseMyLocationButtonProps) {
         <Banner
           variant="warning"
           message={WARNINGS[status]}
-          action={{ label: 'Settings', onPress: () => void location.openSettings() }}
+          action={{ label: 'Settings', onPress: () => links.openSettings() }}
         />
       )}
     </>

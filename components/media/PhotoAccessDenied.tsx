@@ -23,10 +23,10 @@ interface PhotoAccessDeniedProps {
 }
 
 export function PhotoAccessDenied({ source, onRetry, onDismiss }: PhotoAccessDeniedProps) {
-  const { photoPicker } = useServices();
+  const { links } = useServices();
   return (
     <EmptyState {...EXPLANATIONS[source]}>
-      <Button label="Open Settings" icon="settings-outline" onPress={() => photoPicker.openSettings()} />
+      <Button label="Open Settings" icon="settings-outline" onPress={() => links.openSettings()} />
       <Button label="Try again" variant="secondary" onPress={onRetry} />
       <Button label="Not now" variant="plain" onPress={onDismiss} />
     </EmptyState>

@@ -4,7 +4,7 @@ import { PhotoDraftsProvider } from '../../contexts/PhotoDraftsContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
 import { PhotoDrafts } from '../../store/photos/PhotoDrafts';
-import { reportRecovery } from './photoToasts';
+import { reportRecovery } from './reportRecovery';
 
 interface PhotoDraftsHostProps {
   children: ReactNode;

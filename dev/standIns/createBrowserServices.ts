@@ -17,6 +17,7 @@ import { browserLocation } from './location';
 import { PreviewMapView } from './map/PreviewMapView';
 import { messaging } from './messaging';
 import { network } from './network';
+import { openSettings } from './openSettings';
 import { openUrl } from './openUrl';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
@@ -37,7 +38,7 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     documentCache,
     documents,
     imageProcessor,
-    links: createLinkService(openUrl),
+    links: createLinkService(openUrl, openSettings),
     location: browserLocation,
     map: { MapView: PreviewMapView },
     messaging,

@@ -1,5 +1,4 @@
 import type { LocationService, Position } from '../../services/location';
-import { dialogs } from './dialogs';
 
 /** A street in the town of the seed data. */
 const SEED_POSITION: Position = { coordinates: { lat: 44.4762, lng: -73.2005 }, isApproximate: false };
@@ -19,11 +18,6 @@ const toPosition = ({ coords }: GeolocationPosition): Position => ({
 export const browserLocation: LocationService = {
   requestPermission: hasPermission,
   hasPermission,
-
-  async openSettings() {
-    const message = "In this preview, change Location in the browser's site settings.";
-    await dialogs.showDialog({ title: 'Settings', message, buttons: [], cancelLabel: 'OK' });
-  },
 
   async getPosition() {
     if ((await getPermissionState()) === 'prompt') return SEED_POSITION;

@@ -1,6 +1,5 @@
 import { photoPicker as nativePhotoPicker } from '../../services/native/photoPicker';
 import type { PhotoPicker } from '../../services/photos';
-import { dialogs } from './dialogs';
 
 const isCameraDenied = async () => (await navigator.permissions.query({ name: 'camera' })).state === 'denied';
 
@@ -11,10 +10,5 @@ export const photoPicker: PhotoPicker = {
   async pickPhotos(source, maxCount) {
     if (source === 'camera' && (await isCameraDenied())) return { status: 'denied' };
     return nativePhotoPicker.pickPhotos(source, maxCount);
-  },
-
-  async openSettings() {
-    const message = "In this preview, change Camera in the browser's site settings.";
-    await dialogs.showDialog({ title: 'Settings', message, buttons: [], cancelLabel: 'OK' });
   },
 };

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { openURL } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 
 import { systemClock } from '../systemClock';
 import type { Services } from '../types';
@@ -39,7 +39,7 @@ export function createNativeServices(apiUrl: string): Services {
     documentCache,
     documents,
     imageProcessor,
-    links: createLinkService(openURL),
+    links: createLinkService(openURL, openSettings),
     location,
     map: createMapService(),
     messaging,

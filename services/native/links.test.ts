@@ -8,7 +8,8 @@ const DIRECTIONS_URL = Platform.select({
 });
 
 const openUrl = jest.fn(async () => true);
-const links = createLinkService(openUrl);
+const openSettings = jest.fn(async () => {});
+const links = createLinkService(openUrl, openSettings);
 
 beforeEach(() => openUrl.mockClear());
 
@@ -51,4 +52,10 @@ test('an email address cannot add parameters to the mailto URL', async () => {
   await links.openEmail('nora@example.com?subject=Hi');
 
   expect(openUrl).toHaveBeenCalledWith('mailto:nora@example.com%3Fsubject%3DHi');
+});
+
+test('a failure to open the system settings resolves to false', async () => {
+  openSettings.mockRejectedValueOnce(new Error('Unable to open app settings'));
+
+  expect(await links.openSettings()).toBe(false);
 });

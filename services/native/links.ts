@@ -22,13 +22,18 @@ function buildDirectionsUrl({ address, lat, lng }: Destination): string {
     : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
 }
 
+const isFulfilled = (promise: Promise<unknown>) =>
+  promise.then(
+    () => true,
+    () => false,
+  );
+
 /** `openUrl` rejects when no app handles the URL, and on iOS when the user cancels the call prompt. */
-export function createLinkService(openUrl: (url: string) => Promise<unknown>): LinkService {
-  const tryOpenUrl = (url: string) =>
-    openUrl(url).then(
-      () => true,
-      () => false,
-    );
+export function createLinkService(
+  openUrl: (url: string) => Promise<unknown>,
+  openSettings: () => Promise<void>,
+): LinkService {
+  const tryOpenUrl = (url: string) => isFulfilled(openUrl(url));
 
   return {
     async openDialer(phone) {
@@ -37,5 +42,6 @@ export function createLinkService(openUrl: (url: string) => Promise<unknown>): L
     },
     openDirections: (destination) => tryOpenUrl(buildDirectionsUrl(destination)),
     openEmail: (recipient) => tryOpenUrl(`mailto:${recipient.split('@').map(encodeURIComponent).join('@')}`),
+    openSettings: () => isFulfilled(openSettings()),
   };
 }

@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import {
   Accuracy,
   getCurrentPositionAsync,
@@ -37,7 +36,6 @@ async function readPosition(): Promise<Position> {
 export const location: LocationService = {
   requestPermission: async () => (await requestForegroundPermissionsAsync()).granted,
   hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
-  openSettings,
 
   // `getCurrentPositionAsync` has no timeout, and may never settle indoors.
   getPosition: () =>

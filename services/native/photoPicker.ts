@@ -5,7 +5,6 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { openSettings } from 'expo-linking';
 
 import type { PhotoPicker } from '../photos';
 
@@ -17,8 +16,6 @@ const isPermissionError = (error: unknown) =>
 const listUris = ({ assets }: ImagePickerResult) => assets?.map(({ uri }) => uri) ?? [];
 
 export const photoPicker: PhotoPicker = {
-  openSettings,
-
   async pickPhotos(source, maxCount) {
     // The system's library picker runs outside the app, so it needs no permission request.
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };

@@ -17,13 +17,13 @@ export function createAppServices(httpAdapter: AxiosAdapter) {
       openDialer: jest.fn().mockResolvedValue(true),
       openDirections: jest.fn().mockResolvedValue(true),
       openEmail: jest.fn().mockResolvedValue(true),
+      openSettings: jest.fn().mockResolvedValue(true),
     },
     location: {
       requestPermission: jest.fn().mockResolvedValue(true),
       hasPermission: jest.fn().mockResolvedValue(true),
       getPosition: jest.fn().mockResolvedValue({ coordinates: USER_COORDINATES, isApproximate: false }),
       watchPosition: jest.fn().mockReturnValue(() => {}),
-      openSettings: jest.fn(),
     },
     map: { MapView: FakeMapView } as Services['map'],
     sharing: {

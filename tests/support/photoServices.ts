@@ -4,7 +4,6 @@ export function createPhotoServices() {
     photoPicker: {
       pickPhotos: jest.fn().mockResolvedValue(buildPickResult(1)),
       getPendingUris: jest.fn().mockResolvedValue([]),
-      openSettings: jest.fn(),
     },
     imageProcessor: { convertToJpeg: jest.fn(async (uri: string) => ({ uri, width: 2048, height: 1536 })) },
   };

@@ -1,9 +1,6 @@
-import { getErrorMessage } from '../../domain/errorMessages';
 import type { PhotoDraft } from '../../domain/photos';
 import { formatCount } from '../../domain/text';
 import { showToast } from '../ui/Toast';
-
-export const showStorageError = () => showToast({ variant: 'error', message: getErrorMessage('STORAGE_FAILED') });
 
 /** Reports the drafts that `recovery` queues without the user having added them. */
 export async function reportRecovery(recovery: Promise<PhotoDraft[]>): Promise<void> {

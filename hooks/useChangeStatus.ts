@@ -1,6 +1,6 @@
+import { showStorageError } from '../components/sync/showStorageError';
 import { showToast } from '../components/ui/Toast';
 import { useSession } from '../contexts/SessionContext';
-import { getErrorMessage } from '../domain/errorMessages';
 import type { OutboxEntry } from '../domain/outbox/entries';
 import { UNDO_WINDOW_MS } from '../domain/outbox/queue';
 import { isFinishedStatus, STATUS_LABELS } from '../domain/status';
@@ -21,7 +21,7 @@ export function useChangeStatus(): (job: Job, status: JobStatus) => Promise<bool
         detail: 'A manager can reopen the job from History.',
       });
     } catch {
-      showToast({ variant: 'error', message: getErrorMessage('STORAGE_FAILED') });
+      showStorageError();
     }
   }
 

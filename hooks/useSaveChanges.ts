@@ -1,9 +1,8 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useCallback } from 'react';
 
-import { showToast } from '../components/ui/Toast';
+import { showStorageError } from '../components/sync/showStorageError';
 import { useSession } from '../contexts/SessionContext';
-import { getErrorMessage } from '../domain/errorMessages';
 import type { Change, OutboxEntry } from '../domain/outbox/entries';
 
 export function playSaveHaptic(): void {
@@ -24,7 +23,7 @@ export function useSaveChanges(): (changes: readonly Change[]) => Promise<Outbox
         playSaveHaptic();
         return entries;
       } catch {
-        showToast({ variant: 'error', message: getErrorMessage('STORAGE_FAILED') });
+        showStorageError();
         return null;
       }
     },

@@ -77,6 +77,6 @@ test('a demotion removes Save and says why', async () => {
 
   await app.receiveChanges({ members: [buildMember({ role: 'mechanic' })] });
 
-  expect(screen.getByText(/Only a manager can save the report/)).toBeOnTheScreen();
+  expect(screen.getByText(/no longer a manager/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save report' })).toBeNull();
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { JobHeader } from '../../components/jobDetail/JobHeader';
+import { DemotionBanner } from '../../components/members/DemotionBanner';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { CopyButton } from '../../components/ui/CopyButton';
@@ -63,12 +64,8 @@ export function ReportEditorScreen({ navigation, route }: StackScreenProps<'Repo
         )
       }
     >
-      {!canSave && (
-        <Banner
-          variant="warning"
-          message={`${job ? 'Only a manager can save the report.' : 'This job was deleted.'} Copy your text to keep it.`}
-        />
-      )}
+      <DemotionBanner />
+      {!job && <Banner variant="warning" message="This job was deleted. Copy your text to keep it." />}
       <FormCard icon="document-text" title="What was done" description="Everyone in the workshop can read it.">
         <FormTextField
           control={control}

@@ -53,27 +53,27 @@ export function StackNavigator() {
           <Stack.Screen name="JobDetail" component={JobDetailScreen} />
           <Stack.Screen name="Checklist" component={ChecklistScreen} />
           <Stack.Screen name="JobNotes" component={JobNotesScreen} />
-          <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
           <Stack.Screen name="TextCustomer" component={TextCustomerScreen} />
-          <Stack.Screen name="Templates" component={TemplatesScreen} />
-          <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
           {/* Photos */}
           <Stack.Screen name="PhotoCapture" component={PhotoCaptureScreen} />
           <Stack.Screen name="PhotoGrid" component={PhotoGridScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-          {/* Booking and customers */}
-          <Stack.Screen name="JobEditor" component={JobEditorScreen} />
+          {/* Customers */}
           <Stack.Screen name="Customers" component={CustomersScreen} />
           <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+          {/* Managers' editors hold typed text, so a demotion leaves them open with a DemotionBanner. */}
+          <Stack.Screen name="JobEditor" component={JobEditorScreen} />
           <Stack.Screen name="CustomerEditor" component={CustomerEditorScreen} />
-          {/* Workload and data */}
-          {/* Organization settings. A demotion removes these routes, which closes any that is open. */}
+          <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
+          <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+          <Stack.Screen name="OrganizationSettings" component={OrganizationSettingsScreen} />
+          {/* A demotion removes the other manager routes, which closes any that is open. */}
           {isManager && (
             <Stack.Group>
               <Stack.Screen name="Workload" component={WorkloadScreen} />
               <Stack.Screen name="WorkloadJobs" component={WorkloadJobsScreen} />
               <Stack.Screen name="Members" component={MembersScreen} />
-              <Stack.Screen name="OrganizationSettings" component={OrganizationSettingsScreen} />
+              <Stack.Screen name="Templates" component={TemplatesScreen} />
               <Stack.Screen name="CustomerImport" component={CustomerImportScreen} />
               <Stack.Screen name="DataExport" component={DataExportScreen} />
               <Stack.Screen name="DesktopLink" component={DesktopLinkScreen} />

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildMember } from '../../tests/support/builders';
 import { pressButton, pressControl } from '../../tests/support/renderApp';
 import { renderSettings } from '../../tests/support/renderSettings';
 
@@ -29,4 +30,14 @@ test('a failed write keeps the typed name', async () => {
   await pressButton('Save');
 
   expect(screen.getByDisplayValue('Hilltop Bikes')).toBeOnTheScreen();
+});
+
+test('a demoted user keeps the typed name and cannot save it', async () => {
+  const app = await renderSettings([/^Organization settings/]);
+  fireEvent.changeText(screen.getByLabelText('Organization name'), 'Hilltop Bikes');
+
+  await app.receiveChanges({ members: [buildMember({ role: 'mechanic' })] });
+
+  expect(screen.getByDisplayValue('Hilltop Bikes')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });

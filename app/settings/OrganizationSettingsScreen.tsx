@@ -4,6 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { ScopeSheet } from '../../components/jobs/ScopeSheet';
+import { DemotionBanner } from '../../components/members/DemotionBanner';
 import { Button } from '../../components/ui/Button';
 import { FormCard } from '../../components/ui/FormCard';
 import { FormTextField } from '../../components/ui/FormTextField';
@@ -17,12 +18,15 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useScreenAction } from '../../hooks/useScreenAction';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsManager } from '../../store/selectors';
 import type { StackScreenProps } from '../navigation/routes';
 
 const formSchema = z.object({ name: organizationNameSchema, defaultScope: z.custom<Scope>() });
 
 export function OrganizationSettingsScreen({ navigation }: StackScreenProps<'OrganizationSettings'>) {
   const organization = useOrganization();
+  const isManager = useAppSelector(selectIsManager);
   const saveChanges = useSaveChanges();
   const [isScopeSheetOpen, setIsScopeSheetOpen] = useState(false);
   const { control, formState, handleSubmit } = useForm({
@@ -46,8 +50,9 @@ export function OrganizationSettingsScreen({ navigation }: StackScreenProps<'Org
   return (
     <ScrollScreen
       header={<ScreenHeader title="Organization settings" onBack={navigation.goBack} />}
-      actionBar={<Button label="Save" disabled={!isDirty} isLoading={isSaving} onPress={submitForm} />}
+      actionBar={<Button label="Save" disabled={!isDirty || !isManager} isLoading={isSaving} onPress={submitForm} />}
     >
+      <DemotionBanner />
       <FormCard icon="business" title="Your workshop" description="The whole team sees this name.">
         <FormTextField control={control} name="name" label="Organization name" autoCapitalize="words" />
       </FormCard>

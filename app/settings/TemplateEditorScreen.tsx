@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { EditableItemRow } from '../../components/checklist/EditableItemRow';
 import { NewItemCard } from '../../components/checklist/NewItemCard';
 import { RenameItemSheet } from '../../components/checklist/RenameItemSheet';
+import { DemotionBanner } from '../../components/members/DemotionBanner';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -31,7 +32,7 @@ export function TemplateEditorScreen({ navigation, route }: StackScreenProps<'Te
 
   const listHeader = (
     <>
-      {!isManager && <Banner variant="warning" message="Only a manager can save templates." />}
+      <DemotionBanner />
       {templateId !== undefined && !template && (
         <Banner variant="warning" message="This template was deleted. Saving creates it again." />
       )}

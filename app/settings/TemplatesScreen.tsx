@@ -11,25 +11,19 @@ import { Text } from '../../components/ui/Text';
 import { spacing } from '../../components/ui/theme';
 import { LIMITS } from '../../constants/rules.generated';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsManager, selectTemplates } from '../../store/selectors';
+import { selectTemplates } from '../../store/selectors';
 import type { StackScreenProps } from '../navigation/routes';
 
-function getListMessage(isManager: boolean, isFull: boolean): string {
-  if (!isManager) return 'Only a manager can change templates.';
-  if (isFull) return `You can keep up to ${LIMITS.MAX_TEMPLATES} templates. Delete one to make room.`;
-  return 'One tap adds a template’s items to a job, when you book it or from its checklist.';
-}
+const USAGE_MESSAGE = 'One tap adds a template’s items to a job, when you book it or from its checklist.';
+const LIMIT_MESSAGE = `You can keep up to ${LIMITS.MAX_TEMPLATES} templates. Delete one to make room.`;
 
 export function TemplatesScreen({ navigation }: StackScreenProps<'Templates'>) {
   const templates = useAppSelector(selectTemplates);
-  const isManager = useAppSelector(selectIsManager);
   const isFull = templates.length >= LIMITS.MAX_TEMPLATES;
   const openEditor = (templateId?: string) => navigation.navigate('TemplateEditor', { templateId });
 
   const header = <ScreenHeader title="Service templates" onBack={navigation.goBack} />;
-  const actionBar = isManager && (
-    <Button label="New template" icon="add" disabled={isFull} onPress={() => openEditor()} />
-  );
+  const actionBar = <Button label="New template" icon="add" disabled={isFull} onPress={() => openEditor()} />;
 
   if (templates.length === 0) {
     return (
@@ -49,12 +43,10 @@ export function TemplatesScreen({ navigation }: StackScreenProps<'Templates'>) {
         items={templates}
         header={
           <Text variant="detail" color="textSecondary" style={styles.message}>
-            {getListMessage(isManager, isFull)}
+            {isFull ? LIMIT_MESSAGE : USAGE_MESSAGE}
           </Text>
         }
-        renderRow={(template) => (
-          <TemplateRow template={template} onPress={isManager ? () => openEditor(template.id) : undefined} />
-        )}
+        renderRow={(template) => <TemplateRow template={template} onPress={() => openEditor(template.id)} />}
       />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { type SaveHandler, useEditorSubmit } from '../../hooks/useEditorSubmit';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsCustomerLimitReached } from '../../store/customerSelectors';
 import { selectIsManager } from '../../store/selectors';
+import { DemotionBanner } from '../members/DemotionBanner';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -29,11 +30,10 @@ export function EditorLayout<Values extends CustomerFormValues>(props: EditorLay
   const { title, eyebrow, warning, saveLabel, createsCustomer, onSave, children } = props;
   const navigation = useNavigation();
   const { submitForm, isSubmitting, pinPicker } = useEditorSubmit(onSave);
-  const disabledReason = useAppSelector((state) => {
-    if (!selectIsManager(state)) return 'You are no longer a manager, so you cannot save this.';
-    return createsCustomer && selectIsCustomerLimitReached(state) ? CUSTOMER_LIMIT_MESSAGE : undefined;
-  });
-  const message = disabledReason ?? warning;
+  const isManager = useAppSelector(selectIsManager);
+  const exceedsCustomerLimit = useAppSelector(selectIsCustomerLimitReached) && createsCustomer;
+  const message = exceedsCustomerLimit ? CUSTOMER_LIMIT_MESSAGE : warning;
+  const banner = isManager ? message && <Banner variant="warning" message={message} /> : <DemotionBanner />;
 
   return (
     <>
@@ -41,18 +41,14 @@ export function EditorLayout<Values extends CustomerFormValues>(props: EditorLay
         header={
           <>
             <ScreenHeader title={title} eyebrow={eyebrow} onBack={navigation.goBack} />
-            {message ? (
-              <View style={styles.banner}>
-                <Banner variant="warning" message={message} />
-              </View>
-            ) : null}
+            {banner ? <View style={styles.banner}>{banner}</View> : null}
           </>
         }
         actionBar={
           <Button
             label={saveLabel}
             icon="checkmark"
-            disabled={disabledReason !== undefined}
+            disabled={!isManager || exceedsCustomerLimit}
             isLoading={isSubmitting}
             onPress={submitForm}
           />

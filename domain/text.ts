@@ -2,12 +2,17 @@ const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: tr
 
 export const compareText = (first: string, second: string) => collator.compare(first, second);
 
+/** Letters that NFD does not decompose. Each maps to one letter, so that an index in the result is one in the source. */
+const BASE_LETTERS: Record<string, string> = { æ: 'a', đ: 'd', ð: 'd', ħ: 'h', ı: 'i', ł: 'l', ø: 'o', œ: 'o', þ: 't' };
+const NON_DECOMPOSABLE_LETTER = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+
 /** Removes case, accents and outer spaces. NFD, since NFKD has crashed Hermes. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+    .replace(NON_DECOMPOSABLE_LETTER, (letter) => BASE_LETTERS[letter] ?? letter)
     .trim();
 }
 

@@ -11,6 +11,18 @@ test('the index is alphabetical, ignoring case and accents', () => {
   expect(listNames(index)).toEqual(['dana', 'Émile', 'Fred', 'Zoe']);
 });
 
+test('a letter with a stroke sorts with its base letter', () => {
+  const index = buildIndex({ name: 'Zoe' }, { name: 'Øyvind' }, { name: 'Mia' }, { name: 'Łukasz' });
+
+  expect(listNames(index)).toEqual(['Łukasz', 'Mia', 'Øyvind', 'Zoe']);
+});
+
+test('a letter with a stroke is found by its base letter', () => {
+  const index = buildIndex({ name: 'Michał Sørensen' });
+
+  expect(listNames(searchCustomers(index, 'michal sorensen'))).toEqual(['Michał Sørensen']);
+});
+
 test.each([
   ['Émile', 'E'],
   ['3 Peaks Tours', '#'],

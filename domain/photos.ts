@@ -1,6 +1,7 @@
 import { LIMITS } from '../constants/rules.generated';
 import { removeInvalidCharacters } from './fieldSchemas';
 import type { NewEntry } from './outbox/entries';
+import { formatCount } from './text';
 import type { Media } from './types';
 
 export type PhotoSource = 'camera' | 'library';
@@ -26,12 +27,34 @@ export interface PhotoDraft extends CaptureTarget, Dimensions {
   capturedAt: number;
 }
 
+/** The number of picked photos that were not stored, by cause. */
+export interface SkippedCounts {
+  failedCount: number;
+  /** Above MAX_PHOTO_BYTES after conversion. */
+  oversizedCount: number;
+  /** Past the capture limit. */
+  excessCount: number;
+}
+
+const MAX_PHOTO_MEGABYTES = LIMITS.MAX_PHOTO_BYTES / 2 ** 20;
+
 /** A job lists its photos oldest first, followed by those that are not uploaded yet. */
 export const listNewestFirst = (media: readonly Media[]) => [...media].reverse();
 
 /** Returns how many photos one capture can add to a job that has `photoCount`. */
 export function getCaptureLimit(photoCount: number): number {
   return Math.max(0, Math.min(LIMITS.MAX_PHOTOS_PER_ACTION, LIMITS.MAX_PHOTOS_PER_JOB - photoCount));
+}
+
+/** Returns text for the user, which is empty when no photo was skipped. */
+export function describeSkippedPhotos(counts: SkippedCounts, captureLimit: number): string {
+  const { failedCount, oversizedCount, excessCount } = counts;
+  const sentences = [
+    failedCount > 0 && `${formatCount(failedCount, 'photo')} could not be saved. Check for free space and try again.`,
+    oversizedCount > 0 && `${formatCount(oversizedCount, 'photo')} left out: larger than ${MAX_PHOTO_MEGABYTES} MB.`,
+    excessCount > 0 && `${formatCount(excessCount, 'photo')} left out: the limit here is ${captureLimit}.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 /** Scales down to MAX_PHOTO_SIDE_PIXELS on the longest side, and never up. */

@@ -4,8 +4,13 @@ import { reportRecovery } from '../components/media/reportRecovery';
 import { showStorageError } from '../components/sync/showStorageError';
 import { showToast } from '../components/ui/Toast';
 import { usePhotoDrafts } from '../contexts/PhotoDraftsContext';
-import { type CaptureTarget, getCaptureLimit, type PhotoDraft, type PhotoSource } from '../domain/photos';
-import { formatCount } from '../domain/text';
+import {
+  type CaptureTarget,
+  describeSkippedPhotos,
+  getCaptureLimit,
+  type PhotoDraft,
+  type PhotoSource,
+} from '../domain/photos';
 import type { Media } from '../domain/types';
 import { playSaveHaptic } from './useSaveChanges';
 
@@ -55,13 +60,9 @@ export function usePhotoCapture(target: CaptureTarget, jobPhotos: readonly Media
     setDeniedSource(result.status === 'denied' ? source : null);
     if (result.status === 'denied') return false;
 
-    const { failedCount, excessCount } = result;
-    const messages = [
-      failedCount > 0 && `${formatCount(failedCount, 'photo')} could not be saved. Check for free space and try again.`,
-      excessCount > 0 && `${formatCount(excessCount, 'photo')} left out: the limit here is ${limit}.`,
-    ].filter(Boolean);
-    if (messages.length > 0) showToast({ variant: 'error', message: messages.join(' ') });
-    return messages.length === 0;
+    const message = describeSkippedPhotos(result, limit);
+    if (message) showToast({ variant: 'error', message });
+    return message === '';
   }
 
   async function addDrafts(): Promise<boolean> {

@@ -54,6 +54,8 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
 
 /** Photos that are not uploaded yet. They are addressed by file name, since the iOS container path changes on update. */
 export interface PhotoFiles {
+  /** Resolves to the size of the temporary file at `sourceUri`. */
+  getByteCount(sourceUri: string): Promise<number>;
   /** Moves the temporary file at `sourceUri` to permanent storage. */
   saveFile(sourceUri: string, fileName: string): Promise<void>;
   getUri(fileName: string): Promise<string>;

@@ -11,6 +11,6 @@ export interface PhotoPicker {
 }
 
 export interface ImageProcessor {
-  /** Writes an upright JPEG within the upload limits to a temporary file. */
+  /** Writes an upright JPEG within MAX_PHOTO_SIDE_PIXELS to a temporary file. */
   convertToJpeg(sourceUri: string): Promise<Dimensions & { uri: string }>;
 }

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { LIMITS } from '../../constants/rules.generated';
 import { removeOrganization } from '../../store/slices/account';
 import { buildCustomer, buildJob, buildMedia } from '../../tests/support/builders';
 import { buildPickResult } from '../../tests/support/photoServices';
 import { pressButton, renderApp } from '../../tests/support/renderApp';
+import { ErrorResponse } from '../../tests/support/StubServer';
 
 const CUSTOMER = buildCustomer();
 const NOW = new Date(2027, 0, 12, 12);
@@ -114,6 +116,16 @@ test('a selection past ten keeps ten and reports the rest', async () => {
   expect(screen.queryByText('Take another')).toBeNull();
 });
 
+test('a photo above 10 MB is left out with the reason', async () => {
+  const app = await openCapture();
+  app.services.photoFiles.getByteCount = async () => LIMITS.MAX_PHOTO_BYTES + 1;
+
+  await takePhotos(1);
+
+  expect(screen.getByText('1 photo left out: larger than 10 MB.')).toBeOnTheScreen();
+  expect(screen.queryByText('Photo 1')).toBeNull();
+});
+
 test('a job with 200 photos offers no camera', async () => {
   await openCapture({ photoCount: 200 });
 
@@ -195,6 +207,21 @@ test('a restart during the tenth capture keeps nine', async () => {
 
   expect(listOutboxEntries()).toMatchObject(Array(9).fill({ payload: { jobId: JOB.id } }));
   expect(screen.getByText('9 photos kept and queued for upload')).toBeOnTheScreen();
+});
+
+test('a 401 while the camera is open keeps the photo for the next sign-in', async () => {
+  const app = await openCapture();
+  let resolvePicker;
+  app.pickPhotos.mockReturnValue(new Promise((resolve) => (resolvePicker = resolve)));
+  await pressButton('Take photo');
+  app.server.routes['GET /me'] = () => new ErrorResponse(401, 'UNAUTHENTICATED');
+  await act(async () => app.services.appState.setForeground(true));
+  await screen.findByRole('button', { name: /Sign in/ });
+  await act(async () => resolvePicker(buildPickResult(1)));
+
+  const { listOutboxEntries } = await restartApp(app);
+
+  expect(listOutboxEntries()).toMatchObject([{ payload: { jobId: JOB.id } }]);
 });
 
 test('a caption survives a restart', async () => {

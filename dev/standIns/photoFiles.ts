@@ -5,13 +5,12 @@ import type { PhotoFiles } from '../../services/coreServices';
 const store = createStore('spokeday-photos', 'files');
 
 const readFile = (fileName: string) => get<Blob>(fileName, store);
+const fetchBlob = async (uri: string) => (await fetch(uri)).blob();
 
 /** Keeps the bytes in IndexedDB, since a `blob:` URI does not survive a reload. */
 export const photoFiles: PhotoFiles = {
-  async saveFile(sourceUri, fileName) {
-    const response = await fetch(sourceUri);
-    await set(fileName, await response.blob(), store);
-  },
+  getByteCount: async (sourceUri) => (await fetchBlob(sourceUri)).size,
+  saveFile: async (sourceUri, fileName) => set(fileName, await fetchBlob(sourceUri), store),
   // As on a phone, a missing file has a URI that fails to load.
   getUri: async (fileName) => URL.createObjectURL((await readFile(fileName)) ?? new Blob()),
   getUploadPart: async (fileName) => (await readFile(fileName)) ?? null,

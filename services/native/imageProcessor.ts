@@ -3,7 +3,6 @@ import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipula
 import { getUploadDimensions } from '../../domain/photos';
 import type { ImageProcessor } from '../photos';
 
-/** At this quality, even a square of noise with MAX_PHOTO_SIDE_PIXELS stays below MAX_PHOTO_BYTES. */
 const JPEG_QUALITY = 0.8;
 
 export const imageProcessor: ImageProcessor = {

@@ -25,6 +25,10 @@ test('a saved photo moves from the cache to the document directory', async () =>
   expect(new File(sourceUri).exists).toBe(false);
 });
 
+test('the byte count is that of the temporary file', async () => {
+  expect(await photoFiles.getByteCount(createPickedFile())).toBe('jpeg bytes'.length);
+});
+
 test('a failed move rejects the save', async () => {
   const purgedFile = new File(Paths.cache, 'purged.jpg');
 

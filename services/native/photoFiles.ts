@@ -8,6 +8,8 @@ const getDirectory = () => new Directory(Paths.document, 'photos');
 const getFile = (fileName: string) => new File(getDirectory(), fileName);
 
 export const photoFiles: PhotoFiles = {
+  getByteCount: async (sourceUri) => new File(sourceUri).size,
+
   async saveFile(sourceUri, fileName) {
     getDirectory().create({ idempotent: true });
     await new File(sourceUri).move(getFile(fileName));

@@ -1,8 +1,9 @@
+import { LIMITS } from '../../constants/rules.generated';
 import { ORG_ID, USER_ID } from '../../tests/support/builders';
 import { createCoreServices } from '../../tests/support/coreServices';
 import { buildPickResult, createPhotoServices } from '../../tests/support/photoServices';
 import { closeSession, openSession } from '../session/session';
-import { getPhotoFileName } from '../session/userData';
+import { deleteAllData, getPhotoFileName } from '../session/userData';
 import { PhotoDrafts } from './PhotoDrafts';
 
 let services;
@@ -20,10 +21,13 @@ async function restartApp() {
   await photoDrafts.recoverDrafts();
 }
 
-async function capturePhotos({ photoCount = 1, jobId = 'first-job' } = {}) {
+async function capturePhotos({ photoCount = 1, jobId = 'first-job', onPickerOpen = async () => {} } = {}) {
   const onDraft = jest.fn();
   const target = { orgId: ORG_ID, jobId, subject: '#1 Nora Whitfield' };
-  services.photoPicker.pickPhotos.mockResolvedValueOnce(buildPickResult(photoCount));
+  services.photoPicker.pickPhotos.mockImplementationOnce(async () => {
+    await onPickerOpen();
+    return buildPickResult(photoCount);
+  });
   const result = await photoDrafts.capturePhotos({ target, source: 'library', maxCount: 10, onDraft });
   return { result, drafts: onDraft.mock.calls.flat() };
 }
@@ -53,6 +57,28 @@ test('a photo whose record cannot be written is not reported as stored', async (
 
   expect(result.failedCount).toBe(1);
   expect(drafts).toEqual([]);
+});
+
+test('a photo of exactly MAX_PHOTO_BYTES is stored', async () => {
+  services.photoFiles.getByteCount = async () => LIMITS.MAX_PHOTO_BYTES;
+
+  const { drafts } = await capturePhotos();
+
+  expect(drafts).toHaveLength(1);
+});
+
+test('a photo that arrives after the session has expired is queued by the next session', async () => {
+  await capturePhotos({ onPickerOpen: () => closeSession(session) });
+
+  await restartApp();
+
+  expect(listUploads()).toMatchObject([{ jobId: 'first-job' }]);
+});
+
+test('a photo that arrives after a sign-out is not stored', async () => {
+  await capturePhotos({ onPickerOpen: () => deleteAllData(services, USER_ID) });
+
+  expect(await services.photoFiles.listFileNames()).toEqual([]);
 });
 
 test('a discarded draft is not recovered', async () => {
@@ -105,6 +131,17 @@ test("Android's pending result goes to the job of the latest launch", async () =
   await restartApp();
 
   expect(listUploads()).toMatchObject([{ jobId: 'second-job' }]);
+});
+
+test('a pending photo that cannot be converted does not lose the others', async () => {
+  await capturePhotos({ photoCount: 0 });
+  services.photoPicker.getPendingUris.mockResolvedValueOnce(buildPickResult(3).uris);
+  services.imageProcessor.convertToJpeg.mockRejectedValueOnce(new Error('corrupt image'));
+  await expect(restartApp()).rejects.toThrow('corrupt image');
+
+  await restartApp();
+
+  expect(listUploads()).toHaveLength(2);
 });
 
 test('a file that nothing refers to is removed at start-up', async () => {

@@ -1,8 +1,15 @@
 import { Mutex } from 'async-mutex';
 
 import { LIMITS } from '../../constants/rules.generated';
-import { buildUploadEntry, type CaptureTarget, type PhotoDraft, type PhotoSource } from '../../domain/photos';
+import {
+  buildUploadEntry,
+  type CaptureTarget,
+  type PhotoDraft,
+  type PhotoSource,
+  type SkippedCounts,
+} from '../../domain/photos';
 import type { Services } from '../../services/types';
+import { ScopedStorage } from '../persistence/ScopedStorage';
 import type { Session } from '../session/session';
 import { getPhotoFileName, listPhotoFileNames } from '../session/userData';
 
@@ -11,7 +18,7 @@ const TARGET_KEY = 'captureTarget';
 
 const getDraftKey = ({ mediaId }: PhotoDraft) => DRAFT_KEY_PREFIX + mediaId;
 
-type PhotoServices = Pick<Services, 'clock' | 'createId' | 'imageProcessor' | 'photoFiles' | 'photoPicker'>;
+type PhotoServices = Pick<Services, 'clock' | 'createId' | 'imageProcessor' | 'photoFiles' | 'photoPicker' | 'storage'>;
 
 interface CaptureRequest {
   target: CaptureTarget;
@@ -21,8 +28,9 @@ interface CaptureRequest {
   onDraft(draft: PhotoDraft): void;
 }
 
-/** `excessCount` is the number of picked photos past `maxCount`. */
-export type CaptureResult = { status: 'denied' } | { status: 'finished'; failedCount: number; excessCount: number };
+type CaptureResult = { status: 'denied' } | ({ status: 'finished' } & SkippedCounts);
+
+class OversizedPhotoError extends Error {}
 
 /**
  * Stores one user's photos between the picker and the outbox. A draft that the user does not discard is uploaded. The
@@ -30,29 +38,32 @@ export type CaptureResult = { status: 'denied' } | { status: 'finished'; failedC
  */
 export class PhotoDrafts {
   private readonly mutex = new Mutex();
+  private readonly storage: ScopedStorage;
 
   constructor(
     private readonly session: Session,
     private readonly services: PhotoServices,
-  ) {}
+  ) {
+    // A 401 closes `session.storage`, and a picker that is open at that moment still returns its photos.
+    this.storage = new ScopedStorage(services.storage, session.credentials.userId);
+  }
 
   capturePhotos({ target, source, maxCount, onDraft }: CaptureRequest): Promise<CaptureResult> {
     return this.mutex.runExclusive(async () => {
       // Android can end the activity while the picker is open. Its result then belongs to the latest target.
-      await this.session.storage.writeValues([[TARGET_KEY, JSON.stringify(target)]]);
+      await this.storage.writeValues([[TARGET_KEY, JSON.stringify(target)]]);
       const result = await this.services.photoPicker.pickPhotos(source, maxCount);
       if (result.status === 'denied') return result;
 
-      let failedCount = 0;
-      for (const uri of result.uris.slice(0, maxCount)) {
-        await this.storePhoto(uri, target).then(onDraft, () => failedCount++);
-      }
-      return { status: 'finished', failedCount, excessCount: Math.max(0, result.uris.length - maxCount) };
+      const errors = await this.storePhotos(result.uris.slice(0, maxCount), target, onDraft);
+      const oversizedCount = errors.filter((error) => error instanceof OversizedPhotoError).length;
+      const excessCount = Math.max(0, result.uris.length - maxCount);
+      return { status: 'finished', failedCount: errors.length - oversizedCount, oversizedCount, excessCount };
     });
   }
 
   saveDraft(draft: PhotoDraft): Promise<void> {
-    return this.session.storage.writeValues([[getDraftKey(draft), JSON.stringify(draft)]]);
+    return this.storage.writeValues([[getDraftKey(draft), JSON.stringify(draft)]]);
   }
 
   async discardDrafts(drafts: readonly PhotoDraft[]): Promise<void> {
@@ -82,11 +93,28 @@ export class PhotoDrafts {
     });
   }
 
+  /** Converts one photo at a time, to bound memory. Resolves to the error of each photo that was not stored. */
+  private async storePhotos(
+    uris: string[],
+    target: CaptureTarget,
+    onDraft?: CaptureRequest['onDraft'],
+  ): Promise<unknown[]> {
+    const errors: unknown[] = [];
+    for (const uri of uris) await this.storePhoto(uri, target).then(onDraft, (error) => errors.push(error));
+    return errors;
+  }
+
   private async storePhoto(sourceUri: string, target: CaptureTarget): Promise<PhotoDraft> {
     const { clock, createId, imageProcessor, photoFiles } = this.services;
     const mediaId = createId();
     const fileName = getPhotoFileName(this.session.credentials.userId, mediaId);
     const { uri, width, height } = await imageProcessor.convertToJpeg(sourceUri);
+    const byteCount = await photoFiles.getByteCount(uri);
+    if (byteCount > LIMITS.MAX_PHOTO_BYTES) {
+      throw new OversizedPhotoError(`byteCount ${byteCount} exceeds MAX_PHOTO_BYTES ${LIMITS.MAX_PHOTO_BYTES}`);
+    }
+    // Unlike a 401, a sign-out must leave no data on the device.
+    if (!(await this.readTarget())) throw new Error(`a sign-out deleted ${TARGET_KEY} during the capture`);
     await photoFiles.saveFile(uri, fileName);
 
     const draft = { ...target, mediaId, fileName, width, height, caption: '', capturedAt: clock.getTime() };
@@ -95,10 +123,11 @@ export class PhotoDrafts {
   }
 
   private async storePendingPhotos(): Promise<void> {
-    const [target] = await this.session.storage.readRecords<CaptureTarget>([TARGET_KEY], ({ jobId }) => Boolean(jobId));
+    const target = await this.readTarget();
     if (!target) return;
     const uris = await this.services.photoPicker.getPendingUris();
-    for (const uri of uris.slice(0, LIMITS.MAX_PHOTOS_PER_ACTION)) await this.storePhoto(uri, target);
+    const errors = await this.storePhotos(uris.slice(0, LIMITS.MAX_PHOTOS_PER_ACTION), target);
+    if (errors.length > 0) throw errors[0];
   }
 
   private async queueStoredDrafts(): Promise<PhotoDraft[]> {
@@ -124,15 +153,19 @@ export class PhotoDrafts {
     }
   }
 
+  private async readTarget(): Promise<CaptureTarget | undefined> {
+    const [target] = await this.storage.readRecords<CaptureTarget>([TARGET_KEY], ({ jobId }) => Boolean(jobId));
+    return target;
+  }
+
   private async readDrafts(): Promise<PhotoDraft[]> {
-    const { storage } = this.session;
-    const keys = await storage.listKeys(DRAFT_KEY_PREFIX);
-    const drafts = await storage.readRecords<PhotoDraft>(keys, ({ fileName }) => Boolean(fileName));
+    const keys = await this.storage.listKeys(DRAFT_KEY_PREFIX);
+    const drafts = await this.storage.readRecords<PhotoDraft>(keys, ({ fileName }) => Boolean(fileName));
     return drafts.sort((first, second) => first.capturedAt - second.capturedAt);
   }
 
   private removeRecords(drafts: readonly PhotoDraft[]): Promise<void> {
-    return this.session.storage.removeValues(drafts.map(getDraftKey));
+    return this.storage.removeValues(drafts.map(getDraftKey));
   }
 
   private listOutboxFileNames(): string[] {

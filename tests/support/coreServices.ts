@@ -67,6 +67,7 @@ function createPhotoFiles() {
   const files = new Map<string, Blob>();
   return {
     files,
+    getByteCount: async (sourceUri: string) => new Blob([sourceUri]).size,
     saveFile: async (sourceUri: string, fileName: string) => void files.set(fileName, new Blob([sourceUri])),
     getUri: async (fileName: string) => `file:///photos/${fileName}`,
     getUploadPart: async (fileName: string) => files.get(fileName) ?? null,

@@ -2,13 +2,13 @@ import { showToast } from '../components/ui/Toast';
 import { useServices } from '../contexts/ServicesContext';
 import { getItemLimitMessage, listMissingTitles } from '../domain/checklist';
 import { formatCount } from '../domain/text';
-import type { Job, ServiceItem, Template } from '../domain/types';
+import type { ServiceItem, Template } from '../domain/types';
 import { useAsyncAction } from './useAsyncAction';
 import { useConfirmation } from './useConfirmation';
 import { useSaveChanges } from './useSaveChanges';
 
-/** A manager's changes to the checklist of `job`. `addItems` and `renameItem` resolve to false when nothing was saved. */
-export function useChecklistActions({ id: jobId, serviceItems }: Job) {
+/** A manager's changes to the checklist of a job. `addItems` and `renameItem` resolve to false when nothing was saved. */
+export function useChecklistActions(jobId: string, serviceItems: readonly ServiceItem[]) {
   const { createId } = useServices();
   const saveChanges = useSaveChanges();
   const confirmAction = useConfirmation();

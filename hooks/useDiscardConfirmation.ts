@@ -4,7 +4,7 @@ import { useCallback, useRef } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import type { DialogRequest } from '../services/types';
 
-const DISCARD_DIALOG: DialogRequest<true> = {
+export const DISCARD_DIALOG: DialogRequest<true> = {
   title: 'Discard your changes?',
   message: 'What you entered here has not been saved.',
   buttons: [{ label: 'Discard', value: true, isDestructive: true }],

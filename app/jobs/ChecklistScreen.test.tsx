@@ -10,6 +10,11 @@ const buildItems = (titles) => titles.map((title, position) => buildServiceItem(
 const buildNumberedItems = (count) => buildItems(Array.from({ length: count }, (_, index) => `Item ${index}`));
 const listTitles = () => screen.queryAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
 
+const REMOTE_CHANGES = [
+  ['a demotion', () => ({ members: [buildMember({ role: 'mechanic' })] })],
+  ['the deletion of the job', (job) => ({ deletedIds: [job.id] })],
+];
+
 async function openChecklist(serviceItems, role = 'manager') {
   const app = await renderAppWithJob({ role, job: { serviceItems }, snapshot: { templates: [TEMPLATE] } });
   await pressButton('Checklist');
@@ -62,6 +67,26 @@ test('a failed save keeps the typed item', async () => {
   expect(screen.getByLabelText('New item')).toHaveDisplayValue('Index gears');
 });
 
+test.each(REMOTE_CHANGES)('a typed item can be copied, but not added, after %s', async (_, buildChanges) => {
+  const app = await openChecklist([]);
+  fireEvent.changeText(screen.getByLabelText('New item'), 'Index gears');
+
+  await app.receiveChanges(buildChanges(app.job));
+
+  expect(screen.getByLabelText('New item')).toHaveDisplayValue('Index gears');
+  expect(screen.getByRole('button', { name: 'Copy text' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add item' })).toBeNull();
+});
+
+test('Back keeps the typed item when the discard dialog is cancelled', async () => {
+  await openChecklist([]);
+  fireEvent.changeText(screen.getByLabelText('New item'), 'Index gears');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('New item')).toHaveDisplayValue('Index gears');
+});
+
 test('item 201 is refused before saving', async () => {
   const app = await openChecklist(buildNumberedItems(200));
 
@@ -107,6 +132,13 @@ describe('edit mode', () => {
     return app;
   }
 
+  async function typeNewName() {
+    const app = await startEditing();
+    await pressButton('Rename Lube');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Item name'), 'Wax chain'));
+    return app;
+  }
+
   test.each([
     ['Move Wash down', ['Lube', 'Wash', 'Ride']],
     ['Move Ride up', ['Wash', 'Ride', 'Lube']],
@@ -120,14 +152,48 @@ describe('edit mode', () => {
   });
 
   test('a renamed item keeps its position', async () => {
-    await startEditing();
+    await typeNewName();
 
-    await pressButton('Rename Lube');
-    fireEvent.changeText(screen.getByLabelText('Item name'), 'Wax chain');
     await pressButton('Rename');
     await pressButton('Finish editing');
 
     expect(listTitles()).toEqual(['Wash', 'Wax chain', 'Ride']);
+  });
+
+  test('Close keeps the typed name when the discard dialog is cancelled', async () => {
+    await typeNewName();
+
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Wax chain');
+  });
+
+  test('Close discards the typed name after confirmation', async () => {
+    const app = await typeNewName();
+    app.answerNextDialog('Discard');
+
+    await pressButton('Close');
+
+    expect(screen.queryByLabelText('Item name')).toBeNull();
+  });
+
+  test('Close needs no confirmation while the name is unchanged', async () => {
+    await startEditing();
+    await pressButton('Rename Lube');
+
+    await pressButton('Close');
+
+    expect(screen.queryByLabelText('Item name')).toBeNull();
+  });
+
+  test.each(REMOTE_CHANGES)('a typed name can be copied, but not saved, after %s', async (_, buildChanges) => {
+    const app = await typeNewName();
+
+    await app.receiveChanges(buildChanges(app.job));
+
+    expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Wax chain');
+    expect(screen.getByRole('button', { name: 'Copy text' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Rename' })).toBeNull();
   });
 
   test('an item is deleted after confirmation', async () => {

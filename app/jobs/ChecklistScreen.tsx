@@ -1,21 +1,42 @@
 import { useState } from 'react';
 
 import { JobChecklist } from '../../components/checklist/JobChecklist';
+import { NewItemCard } from '../../components/checklist/NewItemCard';
+import { RenameItemSheet } from '../../components/checklist/RenameItemSheet';
 import { JobHeader } from '../../components/jobDetail/JobHeader';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
+import type { ServiceItem } from '../../domain/types';
+import { useChecklistActions } from '../../hooks/useChecklistActions';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useNewItemForm } from '../../hooks/useItemTitleForm';
 import { useAppSelector, useJob } from '../../hooks/useStore';
 import { selectIsManager } from '../../store/selectors';
 import type { StackScreenProps } from '../navigation/routes';
 import { MissingJobScreen } from './MissingJobScreen';
 
+function getDisabledReason(hasJob: boolean, isManager: boolean): string | undefined {
+  if (!hasJob) return 'This checklist no longer exists.';
+  return isManager ? undefined : 'Only a manager can change the items.';
+}
+
+/** Owns both forms, so that their text outlasts a demotion or the deletion of the job. */
 export function ChecklistScreen({ navigation, route }: StackScreenProps<'Checklist'>) {
   const { jobId } = route.params;
   const job = useJob(jobId);
   const isManager = useAppSelector(selectIsManager);
   const [isEditing, setIsEditing] = useState(false);
-  if (!job) return <MissingJobScreen jobId={jobId} />;
+  const [renamedItem, setRenamedItem] = useState<ServiceItem>();
+  const items = job?.serviceItems ?? [];
+  const { addItems, renameItem } = useChecklistActions(jobId, items);
+  const newItemForm = useNewItemForm(items.length, (title) => addItems([title]));
+  useDiscardConfirmation(newItemForm.hasText);
+
+  const disabledReason = getDisabledReason(job !== undefined, isManager);
+  const newItemCard = (!disabledReason || newItemForm.hasText) && (
+    <NewItemCard form={newItemForm} disabledReason={disabledReason} />
+  );
 
   const actions = (
     <>
@@ -25,7 +46,7 @@ export function ChecklistScreen({ navigation, route }: StackScreenProps<'Checkli
           icon={isEditing ? 'checkmark' : 'pencil'}
           label={isEditing ? 'Finish editing' : 'Edit items'}
           variant={isEditing ? 'headerPrimary' : 'header'}
-          disabled={!isEditing && job.serviceItems.length === 0}
+          disabled={!isEditing && items.length === 0}
           onPress={() => setIsEditing(!isEditing)}
         />
       )}
@@ -33,8 +54,27 @@ export function ChecklistScreen({ navigation, route }: StackScreenProps<'Checkli
   );
 
   return (
-    <Screen header={<JobHeader job={job} title="Checklist" actions={actions} />}>
-      <JobChecklist job={job} isEditing={isManager && isEditing} />
-    </Screen>
+    <>
+      {job ? (
+        <Screen header={<JobHeader job={job} title="Checklist" actions={actions} />}>
+          <JobChecklist
+            job={job}
+            isEditing={isManager && isEditing}
+            newItemCard={newItemCard}
+            onRename={setRenamedItem}
+          />
+        </Screen>
+      ) : (
+        <MissingJobScreen jobId={jobId}>{newItemCard}</MissingJobScreen>
+      )}
+      {renamedItem && (
+        <RenameItemSheet
+          currentTitle={renamedItem.title}
+          disabledReason={disabledReason}
+          onRename={(title) => renameItem(renamedItem.id, title)}
+          onClose={() => setRenamedItem(undefined)}
+        />
+      )}
+    </>
   );
 }

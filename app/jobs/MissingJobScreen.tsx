@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -9,14 +10,17 @@ import { selectWorkspace } from '../../store/selectors';
 
 interface MissingJobScreenProps {
   jobId: string;
+  /** Unsaved input that the user can still copy. */
+  children?: ReactNode;
 }
 
 /** Replaces the screen of a job that was deleted, whose creation was rejected, or that a new snapshot left out. */
-export function MissingJobScreen({ jobId }: MissingJobScreenProps) {
+export function MissingJobScreen({ jobId, children }: MissingJobScreenProps) {
   const navigation = useNavigation();
   const isDeleted = useAppSelector((state) => selectWorkspace(state)?.deletedIds.includes(jobId));
   return (
     <ScrollScreen header={<ScreenHeader title="Job" onBack={navigation.goBack} />}>
+      {children}
       <EmptyState
         icon={isDeleted ? 'trash-outline' : 'help'}
         title={isDeleted ? 'This job was deleted' : 'This job is no longer on this phone'}

@@ -1,10 +1,8 @@
-import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Job, ServiceItem } from '../../domain/types';
 import { useChecklistActions } from '../../hooks/useChecklistActions';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { useNewItemForm } from '../../hooks/useItemTitleForm';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { selectIsManager, selectTemplates } from '../../store/selectors';
@@ -16,40 +14,21 @@ import { spacing } from '../ui/theme';
 import { ChecklistProgress } from './ChecklistProgress';
 import { ChecklistRow } from './ChecklistRow';
 import { EditableItemRow } from './EditableItemRow';
-import { NewItemCard } from './NewItemCard';
-import { RenameItemSheet } from './RenameItemSheet';
-
-function AddItemsFooter({ job }: { job: Job }) {
-  const { addItems, addTemplate } = useChecklistActions(job);
-  const hasTemplates = useAppSelector(selectTemplates).length > 0;
-  const form = useNewItemForm(job.serviceItems.length, (title) => addItems([title]));
-  useDiscardConfirmation(form.hasText);
-
-  return (
-    <>
-      <NewItemCard form={form} />
-      {hasTemplates && (
-        <View style={styles.templates}>
-          <SectionLabel title="Add a template" />
-          <TemplateChips onSelect={addTemplate} />
-        </View>
-      )}
-    </>
-  );
-}
 
 interface JobChecklistProps {
   job: Job;
   /** Replaces the checkboxes with controls that rename, reorder and delete. */
   isEditing: boolean;
+  newItemCard: ReactNode;
+  onRename: (item: ServiceItem) => void;
 }
 
-export function JobChecklist({ job, isEditing }: JobChecklistProps) {
+export function JobChecklist({ job, isEditing, newItemCard, onRename }: JobChecklistProps) {
   const today = useToday();
   const isManager = useAppSelector(selectIsManager);
-  const { renameItem, moveItem, deleteItem } = useChecklistActions(job);
-  const [renamedItem, setRenamedItem] = useState<ServiceItem>();
+  const hasTemplates = useAppSelector(selectTemplates).length > 0;
   const items = job.serviceItems;
+  const { addTemplate, moveItem, deleteItem } = useChecklistActions(job.id, items);
 
   function renderRow(item: ServiceItem, index: number) {
     if (!isEditing) return <ChecklistRow jobId={job.id} item={item} today={today} />;
@@ -58,45 +37,48 @@ export function JobChecklist({ job, isEditing }: JobChecklistProps) {
         title={item.title}
         index={index}
         itemCount={items.length}
-        onRename={() => setRenamedItem(item)}
+        onRename={() => onRename(item)}
         onMove={(targetIndex) => moveItem(item.id, targetIndex)}
         onDelete={() => deleteItem(item)}
       />
     );
   }
 
-  return (
+  const footer = (
     <>
-      <CardList
-        items={items}
-        renderRow={renderRow}
-        header={
-          items.length > 0 ? (
-            <ChecklistProgress title={isEditing ? 'Tap an item to rename' : 'Service items'} items={items} />
-          ) : undefined
-        }
-        footer={isManager ? <AddItemsFooter job={job} /> : undefined}
-        emptyState={
-          <EmptyState
-            icon="checkbox-outline"
-            title="No service items yet"
-            message={
-              isManager
-                ? 'List the work, so that the team can tick it off.'
-                : 'Ask a manager to list the work for this job.'
-            }
-            isCompact={isManager}
-          />
-        }
-      />
-      {isEditing && renamedItem && (
-        <RenameItemSheet
-          currentTitle={renamedItem.title}
-          onRename={(title) => renameItem(renamedItem.id, title)}
-          onClose={() => setRenamedItem(undefined)}
-        />
+      {newItemCard}
+      {isManager && hasTemplates && (
+        <View style={styles.templates}>
+          <SectionLabel title="Add a template" />
+          <TemplateChips onSelect={addTemplate} />
+        </View>
       )}
     </>
+  );
+
+  return (
+    <CardList
+      items={items}
+      renderRow={renderRow}
+      header={
+        items.length > 0 ? (
+          <ChecklistProgress title={isEditing ? 'Tap an item to rename' : 'Service items'} items={items} />
+        ) : undefined
+      }
+      footer={footer}
+      emptyState={
+        <EmptyState
+          icon="checkbox-outline"
+          title="No service items yet"
+          message={
+            isManager
+              ? 'List the work, so that the team can tick it off.'
+              : 'Ask a manager to list the work for this job.'
+          }
+          isCompact={isManager}
+        />
+      }
+    />
   );
 }
 

@@ -7,14 +7,17 @@ import { Card } from '../ui/Card';
 import { FieldError } from '../ui/FieldError';
 import { FormTextField } from '../ui/FormTextField';
 import { spacing } from '../ui/theme';
+import { CopyTitleNotice } from './CopyTitleNotice';
 
 interface NewItemCardProps {
   form: NewItemForm;
   /** An error of the whole list, such as having no items. */
   listError?: string;
+  /** Set when the item cannot be added. */
+  disabledReason?: string;
 }
 
-export function NewItemCard({ form, listError }: NewItemCardProps) {
+export function NewItemCard({ form, listError, disabledReason }: NewItemCardProps) {
   const [addTypedItem] = useAsyncAction(form.addTypedItem);
   return (
     <Card style={styles.card}>
@@ -26,10 +29,14 @@ export function NewItemCard({ form, listError }: NewItemCardProps) {
         hint={form.limitMessage}
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={addTypedItem}
+        onSubmitEditing={disabledReason ? undefined : addTypedItem}
       />
       <FieldError message={listError} />
-      <Button label="Add item" icon="add" variant="tinted" size="small" onPress={addTypedItem} />
+      {disabledReason ? (
+        <CopyTitleNotice control={form.control} disabledReason={disabledReason} />
+      ) : (
+        <Button label="Add item" icon="add" variant="tinted" size="small" onPress={addTypedItem} />
+      )}
     </Card>
   );
 }

@@ -19,12 +19,10 @@ import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { motion, spacing } from '../ui/theme';
+import { spacing } from '../ui/theme';
 import { showToast } from '../ui/Toast';
+import { useSheetAutoFocus } from '../ui/useSheetAutoFocus';
 import { JobSheetSubtitle } from './JobSheetSubtitle';
-
-/** `autoFocus` would focus the input while the sheet is still below the screen. */
-const FOCUS_DELAY_MS = motion.durationMs + 100;
 
 const KIND_OPTIONS = [
   { value: 'internal', label: 'Internal' },
@@ -68,10 +66,7 @@ function NoteForm({ jobId, onClose }: NoteComposerProps) {
     dispatch(body.trim() ? saveNoteDraft({ jobId, draft: { kind, body } }) : removeNoteDraft(jobId));
   }, [dispatch, jobId, kind, body]);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setFocus('body'), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [setFocus]);
+  useSheetAutoFocus(setFocus, 'body');
 
   const submitForm = handleSubmit(async (values) => {
     const entries = await saveChanges([{ op: 'note.create', payload: { jobId, noteId: createId(), ...values } }]);

@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentProps, createContext, type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,10 +20,12 @@ export const InsideSheetContext = createContext(false);
 interface SheetProps extends SheetHeaderProps {
   /** False for content that takes drags itself, such as a map. The handle still drags the sheet. */
   isContentDraggable?: boolean;
+  /** When false, a swipe or a tap outside does not close the sheet, so `onClose` can ask first and leave it mounted. */
+  isDismissible?: boolean;
   children: ReactNode;
 }
 
-function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
+function Backdrop({ style, ...backdropProps }: ComponentProps<typeof BottomSheetBackdrop>) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.backdropContainer}>
@@ -36,6 +38,10 @@ function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
       />
     </View>
   );
+}
+
+function InertBackdrop(props: BottomSheetBackdropProps) {
+  return <Backdrop {...props} pressBehavior="none" />;
 }
 
 // The library's own background and handle announce themselves as sliders that cannot be adjusted.
@@ -56,7 +62,14 @@ function Handle() {
  * `useNavigation().navigate`, but not the screen's route or contexts. Props cross the portal one render late, which
  * moves the caret of a controlled input, so the component that holds the typed text belongs inside the Sheet.
  */
-export function Sheet({ title, subtitle, isContentDraggable = true, onClose, children }: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  isContentDraggable = true,
+  isDismissible = true,
+  onClose,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -100,12 +113,13 @@ export function Sheet({ title, subtitle, isContentDraggable = true, onClose, chi
       accessibilityLabel={null}
       stackBehavior="push"
       enableContentPanningGesture={isContentDraggable}
+      enablePanDownToClose={isDismissible}
       topInset={insets.top + spacing.lg}
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
       android_keyboardInputMode="adjustPan"
       animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={Backdrop}
+      backdropComponent={isDismissible ? Backdrop : InertBackdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       onDismiss={handleDismiss}

@@ -37,6 +37,7 @@ export function useChangeStatus(): (job: Job, status: JobStatus) => Promise<bool
         detail: entry.subject,
         action: { label: 'Undo', onPress: () => void undoChange(entry) },
         durationMs: UNDO_WINDOW_MS,
+        isPinned: true,
       });
     }
     return entry !== undefined;

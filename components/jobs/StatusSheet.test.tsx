@@ -69,6 +69,20 @@ test.each(['Delivered', 'Cancelled'])('Undo after %s returns the job to the list
   expect(screen.getByLabelText('#1 Nora Whitfield')).toHaveTextContent(/Ready/);
 });
 
+test('the first of two jobs finished in a row can still be undone', async () => {
+  const jobs = [1, 2].map((number) => buildJob({ number, status: 'ready' }));
+  const app = await renderJobs(jobs);
+  for (const { number } of jobs) {
+    const card = within(screen.getByLabelText(`#${number} Nora Whitfield`));
+    await act(async () => fireEvent.press(card.getByRole('button', { name: 'Status' })));
+    await pressButton(/^Delivered, /);
+  }
+
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[0]));
+
+  expect(app.listOutboxEntries()).toMatchObject([{ payload: { jobId: jobs[1].id } }]);
+});
+
 test('a late Undo keeps the change and says so', async () => {
   const app = await openStatusSheet('ready');
   await pressButton(/^Delivered, /);

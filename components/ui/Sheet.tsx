@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { createThemedStyles, motion, radii, spacing } from './theme';
+import { registerOpenSheet } from './Toast';
 
 const ANIMATION_CONFIG = { duration: motion.durationMs };
 
@@ -90,6 +91,8 @@ export function Sheet({
       modal?.dismiss();
     };
   }, [isMounted]);
+
+  useEffect(() => registerOpenSheet(), []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -1,32 +1,36 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
+import { getShardTextIndex } from '../domain/booking/customerSearch';
 import { cacheSearchTexts } from '../domain/jobSearch';
-import { selectCustomers, selectJobs } from '../store/selectors';
+import { selectCustomers, selectIsManager, selectJobs } from '../store/selectors';
 import { useAppSelector } from './useStore';
 
-/** Normalizing this many jobs takes a fraction of a frame. */
-const BATCH_SIZE = 50;
-const BATCH_DELAY_MS = 16;
+/** Indexing one shard takes a fraction of a frame. */
+const SHARD_DELAY_MS = 16;
 
-/** Normalizes the searchable text of the cached jobs in the background, so that the first keystroke does not have to. */
+/** Indexes the cached jobs, and for a manager the customers, in the background, so that the first keystroke does not. */
 export function useSearchIndexing(): void {
   const { clock } = useServices();
-  const jobs = useAppSelector(selectJobs)?.getAll();
+  const jobs = useAppSelector(selectJobs);
   const customers = useAppSelector(selectCustomers);
+  const isManager = useAppSelector(selectIsManager);
 
   useEffect(() => {
     let cancelTimer: (() => void) | undefined;
 
-    function scheduleBatch(startIndex: number) {
-      if (!jobs || !customers || startIndex >= jobs.length) return;
+    function scheduleShard(shardIndex: number) {
+      const jobShard = jobs?.shards[shardIndex];
+      const customerShard = customers?.shards[shardIndex];
+      if (!customers || !jobShard || !customerShard) return;
       cancelTimer = clock.startTimer(() => {
-        cacheSearchTexts(jobs.slice(startIndex, startIndex + BATCH_SIZE), customers);
-        scheduleBatch(startIndex + BATCH_SIZE);
-      }, BATCH_DELAY_MS);
+        cacheSearchTexts(Array.from(jobShard.values()), customers);
+        if (isManager) getShardTextIndex(customerShard);
+        scheduleShard(shardIndex + 1);
+      }, SHARD_DELAY_MS);
     }
 
-    scheduleBatch(0);
+    scheduleShard(0);
     return () => cancelTimer?.();
-  }, [clock, jobs, customers]);
+  }, [clock, jobs, customers, isManager]);
 }

@@ -5,7 +5,7 @@ import type { CustomerFormInput } from '../../domain/booking/customerForm';
 import { findCustomerByPhone } from '../../domain/booking/customerSearch';
 import type { Customer } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectCustomerIndex } from '../../store/customerSelectors';
+import { selectCustomers } from '../../store/selectors';
 import { Banner } from '../ui/Banner';
 import { FormTextField } from '../ui/FormTextField';
 
@@ -16,8 +16,8 @@ interface KnownPhoneAction {
 
 function KnownPhoneBanner({ label, onPress }: KnownPhoneAction) {
   const phone = useWatch<CustomerFormInput, 'contact.phone'>({ name: 'contact.phone' });
-  const index = useAppSelector(selectCustomerIndex);
-  const customer = useMemo(() => findCustomerByPhone(index, phone), [index, phone]);
+  const customers = useAppSelector(selectCustomers);
+  const customer = useMemo(() => customers && findCustomerByPhone(customers, phone), [customers, phone]);
   if (!customer) return null;
   return (
     <Banner

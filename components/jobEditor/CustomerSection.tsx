@@ -1,12 +1,12 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { searchCustomers } from '../../domain/booking/customerSearch';
+import { MAX_SUGGESTIONS, suggestCustomers } from '../../domain/booking/customerSearch';
 import type { JobFormInput } from '../../domain/booking/jobForm';
 import type { Customer } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectCustomerIndex } from '../../store/customerSelectors';
+import { selectCustomers } from '../../store/selectors';
 import { ContactFields } from '../customers/ContactFields';
 import { CustomerRow } from '../customers/CustomerRow';
 import { FormSection } from '../ui/FormSection';
@@ -17,15 +17,15 @@ import { Text } from '../ui/Text';
 import { spacing } from '../ui/theme';
 import { useCustomerSelection } from './useCustomerSelection';
 
-const MAX_SUGGESTIONS = 4;
-
 /** One field serves both cases: its text is the search, and the name of a new customer when no match is chosen. */
 function CustomerSearch({ onSelect }: { onSelect: (customer: Customer) => void }) {
   const { control, getValues } = useFormContext<JobFormInput>();
   const [name, phone, email] = useWatch({ control, name: ['contact.name', 'contact.phone', 'contact.email'] });
-  const index = useAppSelector(selectCustomerIndex);
-  const query = useDeferredValue(name.trim());
-  const matches = useMemo(() => (query === '' ? [] : searchCustomers(index, query)), [index, query]);
+  const customers = useAppSelector(selectCustomers);
+  const matches = useMemo(
+    () => (customers ? suggestCustomers(customers, name, MAX_SUGGESTIONS + 1) : []),
+    [customers, name],
+  );
 
   return (
     <>
@@ -41,7 +41,7 @@ function CustomerSearch({ onSelect }: { onSelect: (customer: Customer) => void }
       />
       {matches.length > 0 && (
         <View>
-          {matches.slice(0, MAX_SUGGESTIONS).map(({ customer }) => (
+          {matches.slice(0, MAX_SUGGESTIONS).map((customer) => (
             <CustomerRow
               key={customer.id}
               customer={customer}
@@ -51,7 +51,7 @@ function CustomerSearch({ onSelect }: { onSelect: (customer: Customer) => void }
           ))}
           {matches.length > MAX_SUGGESTIONS && (
             <Text variant="caption" color="textSecondary">
-              {(matches.length - MAX_SUGGESTIONS).toLocaleString()} more. Keep typing to find them.
+              More customers match. Keep typing.
             </Text>
           )}
         </View>

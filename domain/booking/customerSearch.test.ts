@@ -1,8 +1,17 @@
+import fc from 'fast-check';
+
 import { buildCustomer } from '../../tests/support/builders';
 import { EntityTable } from '../entityTable';
-import { buildCustomerIndex, findCustomerByPhone, getIndexLetter, searchCustomers } from './customerSearch';
+import {
+  buildCustomerIndex,
+  findCustomerByPhone,
+  getIndexLetter,
+  searchCustomers,
+  suggestCustomers,
+} from './customerSearch';
 
-const buildIndex = (...customers) => buildCustomerIndex(EntityTable.fromEntities(customers.map(buildCustomer)));
+const buildTable = (...customers) => EntityTable.fromEntities(customers.map(buildCustomer));
+const buildIndex = (...customers) => buildCustomerIndex(buildTable(...customers));
 const listNames = (entries) => entries.map(({ customer }) => customer.name);
 
 test('the index is alphabetical, ignoring case and accents', () => {
@@ -57,11 +66,42 @@ test('a match at the start of a name precedes other matches', () => {
   expect(listNames(searchCustomers(index, 'hill'))).toEqual(['Zoe Hill', 'Adam', 'Ben Churchill']);
 });
 
+test('the suggestions are the first matches of the search', () => {
+  const text = fc.stringMatching(/^[abc]{1,3}( [abc]{1,3})?$/);
+  // The ids' last digits select one of two shards, so that each holds several customers.
+  const id = fc.stringMatching(/^[0-9a-f]{8}0[01]$/);
+  const customers = fc.array(fc.record({ id, name: text, address: text }), { minLength: 10 });
+
+  fc.assert(
+    fc.property(customers, text, (fields, query) => {
+      const table = buildTable(...fields);
+
+      const suggestions = suggestCustomers(table, query, 3);
+
+      const expectedNames = listNames(searchCustomers(buildCustomerIndex(table), query)).slice(0, 3);
+      expect(suggestions.map(({ name }) => name)).toEqual(expectedNames);
+    }),
+  );
+});
+
+test('a query without a term has no suggestions', () => {
+  expect(suggestCustomers(buildTable({ name: 'Nora' }), ' (', 3)).toEqual([]);
+});
+
+test('a renamed customer is suggested under the new name', () => {
+  const table = buildTable({ name: 'Nora' });
+  const [customer] = suggestCustomers(table, 'nora', 3);
+
+  const suggestions = suggestCustomers(table.merge([{ ...customer, name: 'Eleanor' }]), 'ele', 3);
+
+  expect(suggestions).toMatchObject([{ name: 'Eleanor' }]);
+});
+
 test.each([
   ['(802) 555-0142', '+1 802 555 0142'],
   ['+44 20 7946 0958', '020 7946 0958'],
 ])('the stored number %s is found as %s', (phone, typedPhone) => {
-  expect(findCustomerByPhone(buildIndex({ phone }), typedPhone)).toMatchObject({ phone });
+  expect(findCustomerByPhone(buildTable({ phone }), typedPhone)).toMatchObject({ phone });
 });
 
 test.each([
@@ -69,5 +109,5 @@ test.each([
   ['(802) 555-0142', '(603) 555-0142'],
   ['', '(802) 555-0142'],
 ])('the stored number "%s" is not found as %s', (phone, typedPhone) => {
-  expect(findCustomerByPhone(buildIndex({ phone }), typedPhone)).toBeUndefined();
+  expect(findCustomerByPhone(buildTable({ phone }), typedPhone)).toBeUndefined();
 });

@@ -33,6 +33,10 @@ export const selectCustomers = (state: RootState) => selectWorkspace(state)?.cus
 export const selectJob = (state: RootState, jobId: string) => selectJobs(state)?.get(jobId);
 export const selectCustomer = (state: RootState, customerId: string) => selectCustomers(state)?.get(customerId);
 
+/** A job can also be missing because a new snapshot left it out, or because its creation was rejected. */
+export const selectIsJobDeleted = (state: RootState, jobId: string) =>
+  selectWorkspace(state)?.deletedIds.includes(jobId) ?? false;
+
 export const selectOpenJobs = createSelector(
   [selectJobs],
   (jobs) => jobs?.getAll().filter(({ completedAt }) => completedAt === null) ?? [],

@@ -13,8 +13,8 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { useSession } from '../../contexts/SessionContext';
 import { DELETED_CUSTOMER_MESSAGE } from '../../domain/booking/customerForm';
 import { getInitialJobForm, jobFormSchema } from '../../domain/booking/jobForm';
-import { useCustomer, useJob } from '../../hooks/useStore';
-import { selectWorkspace } from '../../store/selectors';
+import { useAppSelector, useCustomer, useJob } from '../../hooks/useStore';
+import { selectIsJobDeleted, selectWorkspace } from '../../store/selectors';
 import type { StackScreenProps } from '../navigation/routes';
 
 function getDeletionWarning(isJobDeleted: boolean, isCustomerDeleted: boolean): string | undefined {
@@ -30,7 +30,8 @@ export function JobEditorScreen({ route: { params = {} } }: StackScreenProps<'Jo
 
   const customerId = useWatch({ control: form.control, name: 'customerId' });
   const customer = useCustomer(customerId ?? '');
-  const job = useJob(params.jobId ?? '');
+  const job = useJob(params.jobId ?? '') ?? baseJob;
+  const isJobDeleted = useAppSelector((state) => selectIsJobDeleted(state, params.jobId ?? ''));
   const isNewJob = params.jobId === undefined;
 
   return (
@@ -38,7 +39,7 @@ export function JobEditorScreen({ route: { params = {} } }: StackScreenProps<'Jo
       <EditorLayout
         title={isNewJob ? 'New job' : 'Edit job'}
         eyebrow={job?.number ? `Job #${job.number}` : undefined}
-        warning={getDeletionWarning(!isNewJob && !job, customerId !== null && !customer)}
+        warning={getDeletionWarning(isJobDeleted, customerId !== null && !customer)}
         saveLabel="Save job"
         createsCustomer={!customer}
         onSave={saveJob}

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectWorkspace } from '../../store/selectors';
+import { selectIsJobDeleted } from '../../store/selectors';
 
 interface MissingJobScreenProps {
   jobId: string;
@@ -17,7 +17,7 @@ interface MissingJobScreenProps {
 /** Replaces the screen of a job that was deleted, whose creation was rejected, or that a new snapshot left out. */
 export function MissingJobScreen({ jobId, children }: MissingJobScreenProps) {
   const navigation = useNavigation();
-  const isDeleted = useAppSelector((state) => selectWorkspace(state)?.deletedIds.includes(jobId));
+  const isDeleted = useAppSelector((state) => selectIsJobDeleted(state, jobId));
   return (
     <ScrollScreen header={<ScreenHeader title="Job" onBack={navigation.goBack} />}>
       {children}

@@ -6,7 +6,7 @@ import type { Job, JobStatus } from '../../domain/types';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useChangeStatus } from '../../hooks/useChangeStatus';
 import { useAppSelector, useJob } from '../../hooks/useStore';
-import { selectRole } from '../../store/selectors';
+import { selectIsJobDeleted, selectRole } from '../../store/selectors';
 import { Banner } from '../ui/Banner';
 import { OptionRow } from '../ui/OptionRow';
 import { Sheet } from '../ui/Sheet';
@@ -44,6 +44,12 @@ function StatusOptions({ currentStatus, onSelect }: StatusOptionsProps) {
   ));
 }
 
+function MissingJobBanner({ jobId }: { jobId: string }) {
+  const isDeleted = useAppSelector((state) => selectIsJobDeleted(state, jobId));
+  const reason = isDeleted ? 'This job was deleted' : 'This job is no longer on this phone';
+  return <Banner variant="warning" message={`${reason}, so its status cannot change.`} />;
+}
+
 interface StatusSheetProps {
   jobId: string;
   onClose: () => void;
@@ -67,7 +73,7 @@ export function StatusSheet({ jobId, onClose }: StatusSheetProps) {
       {job ? (
         <StatusOptions currentStatus={job.status} onSelect={(status) => saveStatus(job, status)} />
       ) : (
-        <Banner variant="warning" message="This job was deleted, so its status cannot change." />
+        <MissingJobBanner jobId={jobId} />
       )}
     </Sheet>
   );

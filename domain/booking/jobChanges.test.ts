@@ -62,8 +62,14 @@ test('removed items are deleted before added ones are created', () => {
   ]);
 });
 
+test('a job that a new snapshot left out is updated', () => {
+  const changes = saveEdits({ requirements: 'New tyres' }, { jobs: [] });
+
+  expect(changes).toMatchObject([{ op: 'job.update', payload: { jobId: job.id } }]);
+});
+
 test('a deleted job is created again under a new id', () => {
-  const [change] = saveEdits({ requirements: 'New tyres' }, { jobs: [] });
+  const [change] = saveEdits({ requirements: 'New tyres' }, { jobs: [], deletedIds: [job.id] });
 
   expect(change).toMatchObject({
     op: 'job.create',

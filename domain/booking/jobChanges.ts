@@ -48,8 +48,9 @@ export function buildJobChanges({ values, location, baseJob, workspace, createId
   const fields = { customerId, bike, ...location, collectionAt, dropoffAt, assignedMechanicId, requirements };
   const changes: Change[] = existingCustomer ? [] : [buildCustomerCreate(customerId, contact, location)];
 
-  const currentJob = baseJob && workspace.jobs.get(baseJob.id);
-  if (baseJob && currentJob) {
+  if (baseJob && !workspace.deletedIds.includes(baseJob.id)) {
+    // A new snapshot leaves out an older job, which the server still has.
+    const currentJob = workspace.jobs.get(baseJob.id) ?? baseJob;
     changes.push(...buildJobUpdate(baseJob, fields));
     changes.push(...buildServiceItemChanges(values.serviceItems, baseJob, currentJob, createId));
     return { jobId: baseJob.id, changes };

@@ -122,3 +122,38 @@ test('the text can be copied after another device deletes the job', async () => 
 
   expect(setStringAsync).toHaveBeenCalledWith('Rear hub is loose');
 });
+
+describe('a draft in Sync status', () => {
+  async function showDraft(body) {
+    const app = await typeNote(body);
+    await pressButton('Close');
+    await pressButton(/Synced/);
+    return app;
+  }
+
+  test('opens in the composer', async () => {
+    await showDraft('Rear hub is');
+
+    await pressButton('Continue');
+
+    expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Rear hub is');
+  });
+
+  test('keeps its text and names its job after that job is deleted', async () => {
+    const app = await showDraft('Rear hub is');
+
+    await app.receiveChanges({ deletedIds: [job.id] });
+
+    expect(screen.getByText('Rear hub is')).toBeOnTheScreen();
+    expect(screen.getByText(/^#1 Nora Whitfield/)).toBeOnTheScreen();
+  });
+
+  test('is removed by Discard', async () => {
+    const app = await showDraft('Rear hub is');
+    app.answerNextDialog('Discard');
+
+    await pressButton('Discard');
+
+    expect(app.getSession().store.getState().drafts.notesByJobId).toEqual({});
+  });
+});

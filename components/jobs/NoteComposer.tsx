@@ -9,9 +9,10 @@ import { useServices } from '../../contexts/ServicesContext';
 import { createRequiredTextSchema } from '../../domain/fieldSchemas';
 import type { NoteKind } from '../../domain/types';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useNoteDraft } from '../../hooks/useNoteDraft';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
-import { useAppDispatch, useAppSelector, useJob } from '../../hooks/useStore';
-import { type NoteDraft, removeNoteDraft, saveNoteDraft } from '../../store/slices/drafts';
+import { useAppSelector, useJob } from '../../hooks/useStore';
+import { selectIsJobDeleted } from '../../store/selectors';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { CopyButton } from '../ui/CopyButton';
@@ -37,8 +38,6 @@ const KIND_TEXTS: Record<NoteKind, { placeholder: string; hint: string }> = {
   },
 };
 
-const EMPTY_DRAFT: NoteDraft = { kind: 'internal', body: '' };
-
 const formSchema = z.object({
   kind: z.enum(['internal', 'customer']),
   body: createRequiredTextSchema(LIMITS.MAX_NOTE_LENGTH, 'Write the note first.'),
@@ -51,27 +50,27 @@ interface NoteComposerProps {
 
 function NoteForm({ jobId, onClose }: NoteComposerProps) {
   const { createId } = useServices();
-  const dispatch = useAppDispatch();
   const saveChanges = useSaveChanges();
-  const isJobDeleted = useJob(jobId) === undefined;
-  const draft = useAppSelector((state) => state.drafts.notesByJobId[jobId]);
+  const isJobDeleted = useAppSelector((state) => selectIsJobDeleted(state, jobId));
+  const { initialDraft, saveDraft, removeDraft } = useNoteDraft(jobId);
   const { control, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: draft ?? EMPTY_DRAFT,
+    defaultValues: { kind: initialDraft.kind, body: initialDraft.body },
   });
   const [kind, body] = useWatch({ control, name: ['kind', 'body'] });
   const characterCount = body.trim().length;
 
   useEffect(() => {
-    dispatch(body.trim() ? saveNoteDraft({ jobId, draft: { kind, body } }) : removeNoteDraft(jobId));
-  }, [dispatch, jobId, kind, body]);
+    if (body.trim() === '') removeDraft();
+    else saveDraft({ kind, body });
+  }, [saveDraft, removeDraft, kind, body]);
 
   useSheetAutoFocus(setFocus, 'body');
 
   const submitForm = handleSubmit(async (values) => {
     const entries = await saveChanges([{ op: 'note.create', payload: { jobId, noteId: createId(), ...values } }]);
     if (!entries) return;
-    dispatch(removeNoteDraft(jobId));
+    removeDraft();
     showToast({ variant: 'success', message: 'Note saved', detail: entries[0]?.subject });
     onClose();
   });

@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { OutboxEntry } from '../../domain/outbox/entries';
 import type { Note } from '../../domain/types';
 
-export type NoteDraft = Pick<Note, 'kind' | 'body'>;
+/** Describes its job as an outbox entry does, since it stays in Sync status after that job is deleted. */
+export type NoteDraft = Pick<Note, 'kind' | 'body'> & Pick<OutboxEntry, 'orgId' | 'subject' | 'createdAt'>;
 
 const initialState: { notesByJobId: Record<string, NoteDraft> } = { notesByJobId: {} };
 

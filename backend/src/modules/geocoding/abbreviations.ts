@@ -42,8 +42,8 @@ const STREET_TYPE_SPELLINGS = {
 };
 
 const DIRECTION_SPELLINGS = {
-  n: ['north'],
-  s: ['south'],
+  n: ['north', 'no'],
+  s: ['south', 'so'],
   e: ['east'],
   w: ['west'],
   ne: ['northeast'],

@@ -20,7 +20,9 @@ const POINTS = `LAT,LON,NUMBER,STREET,UNIT,CITY,REGION,POSTCODE
 12,9,60,CAMPUS DR,,LAKESIDE,VT,05499
 12.0001,9,60,CAMPUS DR,,LAKESIDE,VT,05499
 13,9,22,Mühlenstraße,,Seedorf,,10999
-14,9,3,Creek Road,,,,`;
+14,9,3,Creek Road,,,,
+15,9,20 1/2,STATION RD,,LAKESIDE,VT,05499
+16,9,70,TWP ROAD 755 A,,,,`;
 
 const POSTCODES = 'GB\tZZ10 1AB\tNorthport\t\t\t\t\t\t\t57\t-2\t6\nNZ\t9990\tSouthport\t\t\t\t\t\t\t-46\t168\t4';
 
@@ -51,6 +53,16 @@ describe('matched', () => {
     ['a unit prefix', 'Apt. 3B, 12 Quarry Lane', 1],
     ['a unit suffix', '12 Quarry Lane #4, Lakeside', 1],
     ['a region name, ZIP+4 and a country', '12 Quarry Lane, Lakeside, Vermont 05499-1234, USA', 1],
+    ['a floor', '2nd floor 12 Quarry Lane', 1],
+    ['a number sign before the house number', '#12 Quarry Lane, Lakeside', 1],
+    ['ZIP+4 without a hyphen', '12 Quarry Lane 054991234', 1],
+    ['a fraction character', '20½ Station Road', 15],
+    ['"So." for South', '8 Weir Road, So. Lakeside', 10],
+    ['a road number with a letter', '70 Township Road 755A', 16],
+    ['"Nr." before the house number', 'Mühlenstraße Nr. 22', 13],
+    ['a number joined to the street', 'Mühlenstraße22', 13],
+    ['a German floor', 'Mühlenstraße 22, 3. OG, Seedorf', 13],
+    ['a postcode with a country prefix', 'Mühlenstraße 22, D-10999 Seedorf', 13],
     ['a house number with a letter', '12a Quarry Lane', 2],
     ['a shared street name with a city', '19 Station Road, Millbrook', 5],
     ['a shared street name with a postcode', '19 Station Road 05497', 5],
@@ -93,6 +105,7 @@ describe('needsConfirmation', () => {
   test.each([
     ['another postcode', '12 Quarry Lane, Lakeside 05400', 1],
     ['another region', '12 Quarry Lane, Lakeside, NH', 1],
+    ['another country', '12 Quarry Lane, Lakeside, Canada', 1],
     ['a longer city name', '12 Quarry Lane, South Lakeside', 1],
     ['a shorter city name', '8 Weir Road, Lakeside', 10],
     ['a direction that a comma separates from the city', '8 Weir Road South, Lakeside', 10],

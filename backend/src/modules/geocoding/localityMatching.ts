@@ -1,6 +1,6 @@
 import { DIRECTIONS, STREET_TYPES } from './abbreviations.js';
 import type { Street } from './geocoding.tables.js';
-import { COUNTRY_KEYS, getCityKeys, getRegionKeys, isDistinctiveCityWord } from './localityNames.js';
+import { getCityKeys, getCountryKeys, getRegionKeys, isDistinctiveCityWord } from './localityNames.js';
 import { getCanonicalForm, getWordsKey, hasDigit, isSingleSegment, type Word } from './normalization.js';
 
 const MAX_NAME_WORDS = 6;
@@ -62,7 +62,7 @@ export function matchLocality(words: Word[], { cityKey, regionKey, postcodeKey }
     return postcodeKey !== '' && words.some(resemblesPostcode) ? 'similar' : 'partial';
   }
   if (isCityEqual) {
-    if (removeLeadingName(wordsAfterRegion, COUNTRY_KEYS).length === 0) return 'exact';
+    if (removeLeadingName(wordsAfterRegion, getCountryKeys(regionKey)).length === 0) return 'exact';
     return isPostcodeEqual ? 'extraWords' : 'partial';
   }
   if (isPostcodeEqual) return wordsAfterRegion.length === 0 && !mayContinueStreet(nameWords) ? 'exact' : 'partial';

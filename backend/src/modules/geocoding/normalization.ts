@@ -7,7 +7,7 @@ const ORDINAL_PATTERN = /^(\d+)(?:st|nd|rd|th)$/;
 /** Matches "us" in the key "us rte 7". */
 const ROAD_NETWORK_PATTERN = /^([a-z ]+) (?=(?:rte|hwy) \d)/;
 const UNIT_DESIGNATOR_PATTERN =
-  /\b(?:apartment|apt|bldg|building|flat|floor|lot|room|ste|suite|units?|whg|wohnung)(?![a-z])|#/i;
+  /\b(?:apartment|apt|bldg|building|flat|floor|lot|rm|room|ste|suite|units?|whg|wohnung)(?![a-z])|#/i;
 const UNIT_ID_PATTERN = /(?:[a-z]?-?\d+(?:-?[a-z])?|[a-z])\b/;
 const UNIT_PATTERN = new RegExp(`(?:${UNIT_DESIGNATOR_PATTERN.source})[\\s.#]*(${UNIT_ID_PATTERN.source})`, 'g');
 
@@ -26,13 +26,19 @@ export interface NormalizedAddress {
 function normalizeText(text: string): string {
   return text
     .replace(/['’‘`´]/g, '')
+    .replace(/[¼½¾]/g, ' $&') // NFKD alone turns "12½" into "121/2".
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
     .replaceAll('ß', 'ss')
     .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1') // "U.S." equals "US".
     .replace(/(?<=[a-z])[ -]+(?=str(?:asse)?\b)/g, '') // "Linden Straße" equals "Lindenstraße".
-    .replace(/\b(\d{5})-\d{4}\b/g, '$1'); // ZIP+4 equals its ZIP code.
+    .replace(/(str|strasse)(?=\d)/g, '$1 ') // "Lindenstraße4" equals "Lindenstraße 4".
+    .replace(/\bn[or]\. ?(?=\d+[a-z]?\b)/g, '') // "No. 4" and "Nr. 4" equal "4".
+    .replace(/^# ?(?=\d+[a-z]? [^\d,]+(?:,|$))/, '') // "#4 Ferry Road" has a house number, not a unit.
+    .replace(/\b(\d+)(?:(?:st|nd|rd|th) floor|\. ?og)\b/g, 'floor $1') // "2nd floor" and "2. OG" are units.
+    .replace(/\bd-(?=\d{5}\b)/g, '') // "D-10117" equals the German postcode "10117".
+    .replace(/\b(\d{5})-?\d{4}\b/g, '$1'); // ZIP+4 equals its ZIP code.
 }
 
 const splitWords = (normalizedText: string): string[] => normalizedText.match(WORD_PATTERN) ?? [];
@@ -51,6 +57,7 @@ function buildNameKey(texts: string[]): string {
   return texts
     .map(getCanonicalForm)
     .join(' ')
+    .replace(/\b(\d+)([a-z])\b/g, '$1 $2') // "Route 2A" equals "Route 2 A".
     .replace(ROAD_NETWORK_PATTERN, (_, network: string) => `${STATE_CODE_BY_NAME.get(network) ?? network} `);
 }
 

@@ -5,7 +5,8 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queryable } from './database.js';
 
 /** A row in its JSON form. Properties that are not columns of the table are ignored. */
-export type Row = { id: string } & Record<string, unknown>;
+type RowValues = Record<string, unknown>;
+export type Row = { id: string } & RowValues;
 
 export interface RowDiff {
   inserted: Row[];
@@ -16,14 +17,14 @@ export interface RowDiff {
 /** Unlike `inArray`, binds all ids as one parameter, so the 65,535-parameter limit does not apply. */
 export const matchAnyId = (column: SQLWrapper, ids: string[]): SQL => sql`${column} = ANY(${sql.param(ids)}::uuid[])`;
 
-function listColumns(table: PgTable, [firstRow]: Row[]) {
+function listColumns(table: PgTable, [firstRow]: RowValues[]) {
   return Object.entries(getTableColumns(table))
     .filter(([key]) => firstRow && key in firstRow)
     .map(([key, column]) => ({ key, name: toSnakeCase(key), type: column.getSQLType() }));
 }
 
 /** Binds `rows` as one JSON parameter, so the size of the statement does not depend on their count. */
-function buildRecordSet(table: PgTable, rows: Row[]) {
+function buildRecordSet(table: PgTable, rows: RowValues[]) {
   const columns = listColumns(table, rows);
   const records = rows.map((row) => Object.fromEntries(columns.map(({ key }) => [key, row[key]])));
   const definitions = sql.raw(columns.map(({ key, type }) => `"${key}" ${type}`).join());
@@ -47,7 +48,7 @@ export function diffRows(table: PgTable, storedRows: Row[], currentRows: Row[]):
   };
 }
 
-export async function insertRows(transaction: Queryable, table: PgTable, rows: Row[]): Promise<void> {
+export async function insertRows(transaction: Queryable, table: PgTable, rows: RowValues[]): Promise<void> {
   if (rows.length === 0) return;
   const { columnNames, source } = buildRecordSet(table, rows);
   await transaction.execute(sql`INSERT INTO ${table} (${columnNames}) SELECT * FROM ${source}`);

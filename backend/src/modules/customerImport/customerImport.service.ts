@@ -8,6 +8,7 @@ import type { Caller } from '../auth/tokens.service.js';
 import { listCustomers } from '../customers/customers.queries.js';
 import { customers } from '../customers/customers.tables.js';
 import { removeTextPrefix } from '../exports/textPrefix.js';
+import { insertConfirmedPins } from '../geocoding/pinUpdates.js';
 import { type OrganizationWrite, requireManager, writeOrganization } from '../organizations/access.service.js';
 import { detectMapping } from './columnDetection.js';
 import {
@@ -63,6 +64,7 @@ async function insertNewCustomers(write: OrganizationWrite, rows: ParsedRow[]): 
   const plan = await loadPlan(transaction, orgId, rows);
   const newRows = plan.newCustomers.map((fields) => ({ id: randomUUID(), orgId, ...fields }));
   await insertRows(transaction, customers, newRows);
+  await insertConfirmedPins(write, newRows);
   for (const { id } of newRows) logChange('customer', id);
   return plan;
 }

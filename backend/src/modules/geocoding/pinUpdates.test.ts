@@ -26,6 +26,8 @@ async function createClient() {
     ...syncClient,
     geocodeAddress: createGeocodeClient(manager, orgId),
     postCustomer: (fields) => manager.api.post(`/orgs/${orgId}/customers`).send(fields).expect(201),
+    importCustomers: (csv) =>
+      manager.api.post(`/orgs/${orgId}/customers/import`).attach('file', Buffer.from(csv), 'list.csv').expect(200),
     updateJob: ({ id, version }, changedFields) =>
       syncClient.applyOperation('job.update', { jobId: id, changedFields, baseValues: {} }, { version }),
   };
@@ -44,6 +46,25 @@ describe('confirmed pins', () => {
     await client.postCustomer({ name: 'Priya Nair', ...PINNED_ADDRESS });
 
     expect(await client.geocodeAddress(PINNED_ADDRESS.address)).toMatchObject({ status: 'matched', lat: 40 });
+  });
+
+  test("an imported customer's coordinates are matched", async () => {
+    const client = await createClient();
+    await client.importCustomers('Name,Address,Latitude,Longitude\nIda Berg,4 Hidden Road,40,9');
+
+    expect(await client.geocodeAddress('4 Hidden Road')).toMatchObject({ status: 'matched', lat: 40 });
+  });
+
+  test('of two pins for one address in a batch, the later one is matched', async () => {
+    const client = await createClient();
+    const { id, customerId, version } = await client.createJob(PINNED_ADDRESS);
+
+    await client.postOperations([
+      buildOperation('job.create', { jobId: randomUUID(), customerId, ...PINNED_ADDRESS, lat: 41 }),
+      buildOperation('job.update', { jobId: id, changedFields: { lat: 42 }, baseValues: {} }, { version }),
+    ]);
+
+    expect(await client.geocodeAddress(PINNED_ADDRESS.address)).toMatchObject({ lat: 42 });
   });
 
   test('a pin is not visible to another organization', async () => {

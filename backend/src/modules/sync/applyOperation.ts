@@ -42,5 +42,7 @@ const MECHANIC_OPS: Operation['op'][] = ['status.change', 'note.create', 'servic
 export function applyOperation(workingSet: WorkingSet, operation: Operation): Outcome {
   if (!MECHANIC_OPS.includes(operation.op)) requireManager(workingSet.actor);
   const handleOperation = HANDLERS[operation.op] as OperationHandler<Operation>;
-  return handleOperation(workingSet, operation) ?? { outcome: 'applied' };
+  const outcome = handleOperation(workingSet, operation);
+  workingSet.appliedOperations.push(operation);
+  return outcome ?? { outcome: 'applied' };
 }

@@ -98,6 +98,7 @@ export async function loadWorkingSet(write: OrganizationWrite, operations: Opera
     jobs: indexById(await listJobsById(transaction, orgId, jobIds)),
     customers: indexById(await listCustomers(transaction, orgId, customerIds)),
     templates: indexById(await listTemplates(transaction, orgId, templateIds)),
+    appliedOperations: [],
     usedIds: await findUsedIds(write, operations.flatMap(listNewIds)),
     unloadedCounts: {
       customers: ops.has('customer.create') ? await countUnloadedRows(write, customers, customerIds) : 0,

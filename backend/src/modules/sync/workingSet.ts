@@ -5,6 +5,7 @@ import type { Member } from '../members/members.validation.js';
 import type { Actor } from '../organizations/access.service.js';
 import type { organizations } from '../organizations/organizations.tables.js';
 import type { Template } from '../templates/templates.validation.js';
+import type { Operation } from './operations.validation.js';
 
 /**
  * The part of an organization that one batch of operations refers to, held in memory under the organization lock.
@@ -20,6 +21,8 @@ export interface WorkingSet {
   jobs: Map<string, Job>;
   customers: Map<string, Customer>;
   templates: Map<string, Template>;
+  /** In the order of their application. */
+  appliedOperations: Operation[];
   /** Of the ids that the batch gives to new entities, those that are in use in any organization. */
   usedIds: Set<string>;
   /** Counts of the organization's rows that are not in the maps above. */
@@ -32,6 +35,7 @@ export function copyWorkingSet(workingSet: WorkingSet): WorkingSet {
     jobs: new Map(workingSet.jobs),
     customers: new Map(workingSet.customers),
     templates: new Map(workingSet.templates),
+    appliedOperations: [...workingSet.appliedOperations],
     usedIds: new Set(workingSet.usedIds),
   };
 }

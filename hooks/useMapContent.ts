@@ -23,10 +23,7 @@ export function useMapContent() {
   const list = useMemo(() => {
     if (listKind === 'unpinned' && unpinned.length > 0) return { kind: listKind, jobs: unpinned };
     if (listKind === 'nearby' && origin) return { kind: listKind, jobs: sortByDistance(pinned, origin) };
-    if (listKind === 'route' && origin) {
-      const openJobs = jobs.map(({ job }) => job);
-      return { kind: listKind, route: planDayRoute(openJobs, filters, origin, today) };
-    }
+    if (listKind === 'route' && origin) return { kind: listKind, route: planDayRoute(jobs, filters, origin, today) };
     return null;
   }, [listKind, jobs, pinned, unpinned, filters, origin, today]);
 

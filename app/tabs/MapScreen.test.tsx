@@ -164,18 +164,39 @@ describe('lists', () => {
     expect(services.links.openDirections).toHaveBeenCalledWith(FAR_LOCATION);
   });
 
-  test('the route says how many stops it leaves out', async () => {
+  test('the route names each job that it excludes, with the reason', async () => {
     await openMapTab([farJob, { ...nearJob, lat: null, lng: null }]);
 
     await pressButton('Plan route');
 
-    expect(screen.getByText('Leaves out 1 stop without a pin')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Left out: no pin, Mateo/)).toBeOnTheScreen();
   });
+});
 
-  test('without a map key, the jobs are listed with an explanation', async () => {
-    await openMapTab([farJob], (services) => (services.map.MapView = null));
+describe('without a map key', () => {
+  const removeMap = ({ map }) => (map.MapView = null);
+
+  test('the jobs are listed with an explanation', async () => {
+    await openMapTab([farJob], removeMap);
 
     expect(within(screen.getByLabelText('The map is not available')).getByText('Nora')).toBeOnTheScreen();
+  });
+
+  test("a card's Map action shows its job", async () => {
+    await renderWithJobs([farJob], removeMap);
+
+    await pressButton(/^Map/);
+
+    expect(getCallout().getByText('Nora')).toBeOnTheScreen();
+  });
+
+  test("Show all jobs replaces a card's job with the list", async () => {
+    await renderWithJobs([farJob], removeMap);
+    await pressButton(/^Map/);
+
+    await pressButton('Show all jobs');
+
+    expect(screen.getByLabelText('The map is not available')).toBeOnTheScreen();
   });
 });
 

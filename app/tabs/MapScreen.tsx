@@ -13,7 +13,11 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParamList, 'Map'>) 
   const content = useMapContent();
   return (
     <Screen header={<TabHeader title="Map" />}>
-      {hasMap ? <JobMap content={content} jobRequest={route.params} /> : <MapFallback content={content} />}
+      {hasMap ? (
+        <JobMap content={content} jobRequest={route.params} />
+      ) : (
+        <MapFallback content={content} jobRequest={route.params} />
+      )}
     </Screen>
   );
 }

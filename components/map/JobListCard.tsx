@@ -13,13 +13,15 @@ export interface JobListCardProps {
   title: string;
   subtitle: ReactNode;
   items: readonly MapListItem[];
+  /** Scrolls with the list, after its last item. */
+  footnote?: string;
   /** Stays in view below the list. */
   footer?: ReactNode;
   onSelectJob: (job: Job) => void;
   onClose?: () => void;
 }
 
-export function JobListCard({ title, subtitle, items, footer, onSelectJob, onClose }: JobListCardProps) {
+export function JobListCard({ title, subtitle, items, footnote, footer, onSelectJob, onClose }: JobListCardProps) {
   return (
     <Card role="region" aria-label={title} isPadded={false} style={styles.card}>
       <View style={styles.header}>
@@ -40,6 +42,13 @@ export function JobListCard({ title, subtitle, items, footer, onSelectJob, onClo
         keyExtractor={({ job, event }) => `${job.id} ${event?.kind}`}
         renderItem={({ item }) => <MapJobRow item={item} onPress={() => onSelectJob(item.job)} />}
         ItemSeparatorComponent={Divider}
+        ListFooterComponent={
+          footnote ? (
+            <Text variant="caption" color="textSecondary" style={styles.footnote}>
+              {footnote}
+            </Text>
+          ) : null
+        }
       />
       {footer ? (
         <>
@@ -55,5 +64,6 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
   titles: { flex: 1, paddingVertical: 2 },
+  footnote: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: { padding: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatEvent, formatEventTime } from '../../domain/jobEventFormat';
 import type { VisibleJob } from '../../domain/jobFilters';
 import { formatDistance } from '../../domain/map/coordinates';
+import type { ExclusionReason } from '../../domain/map/dayRoute';
 import { STATUS_LABELS } from '../../domain/status';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { useCustomer } from '../../hooks/useStore';
@@ -13,9 +14,17 @@ import { Text } from '../ui/Text';
 import { spacing, STATUS_APPEARANCE } from '../ui/theme';
 import { MarkerBadge } from './MarkerBadge';
 
+const EXCLUSION_LABELS: Record<ExclusionReason, string> = {
+  noPin: 'Left out: no pin',
+  collected: 'Left out: already collected',
+  laterDay: 'Left out: booked for a later day',
+  unscheduled: 'Left out: no date',
+};
+
 export interface MapListItem extends VisibleJob {
   stopNumber?: number;
   distanceMeters?: number;
+  exclusionReason?: ExclusionReason;
 }
 
 interface MapJobRowProps {
@@ -23,7 +32,8 @@ interface MapJobRowProps {
   onPress: () => void;
 }
 
-export function MapJobRow({ item: { job, event, stopNumber, distanceMeters }, onPress }: MapJobRowProps) {
+export function MapJobRow({ item, onPress }: MapJobRowProps) {
+  const { job, event, stopNumber, distanceMeters, exclusionReason } = item;
   const customer = useCustomer(job.customerId);
   const today = useToday();
   const unit = useDistanceUnit();
@@ -31,8 +41,10 @@ export function MapJobRow({ item: { job, event, stopNumber, distanceMeters }, on
   // The title of a route names its day.
   const eventText = event && stopNumber ? formatEventTime(event) : formatEvent(event, today);
   const address = job.address || 'No address';
+  const exclusionLabel = exclusionReason && EXCLUSION_LABELS[exclusionReason];
   const labelParts = [
     stopNumber && `Stop ${stopNumber}`,
+    exclusionLabel,
     customer?.name,
     STATUS_LABELS[job.status],
     eventText,
@@ -56,6 +68,11 @@ export function MapJobRow({ item: { job, event, stopNumber, distanceMeters }, on
         <Text variant="caption" color="textSecondary" numberOfLines={stopNumber ? 1 : 2}>
           {eventText} · {address}
         </Text>
+        {exclusionLabel && (
+          <Text variant="caption" weight="semibold" color={exclusionReason === 'noPin' ? 'warning' : 'textSecondary'}>
+            {exclusionLabel}
+          </Text>
+        )}
       </View>
       {!distance && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Pressable>

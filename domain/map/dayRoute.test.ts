@@ -1,4 +1,5 @@
 import { buildJob } from '../../tests/support/builders';
+import { sortByFirstEvent } from '../jobFilters';
 import { planDayRoute } from './dayRoute';
 
 const NOW = new Date(2027, 0, 12, 12);
@@ -8,7 +9,7 @@ const FILTERS = { range: 'today', scope: 'all', mechanicIds: [] };
 const getIsoTime = (hour: number, minute = 0, dayOffset = 0) =>
   new Date(2027, 0, 12 + dayOffset, hour, minute).toISOString();
 const buildPinnedJob = (fields) => buildJob({ lat: 0, lng: 0.01, ...fields });
-const planRoute = (jobs, filters = {}) => planDayRoute(jobs, { ...FILTERS, ...filters }, ORIGIN, NOW);
+const planRoute = (jobs, filters = {}) => planDayRoute(sortByFirstEvent(jobs), { ...FILTERS, ...filters }, ORIGIN, NOW);
 const listEventKinds = ({ stops }) => stops.map(({ event }) => event.kind);
 const listJobs = ({ stops }) => stops.map(({ job }) => job);
 
@@ -74,8 +75,15 @@ test('each distance is measured from the previous stop', () => {
   expect(stops.map(({ distanceMeters }) => Math.round(distanceMeters))).toEqual([1112, 2224]);
 });
 
-test('a stop without a pin is counted and left out', () => {
-  const route = planRoute([buildJob({ collectionAt: getIsoTime(13) })]);
+test.each([
+  ['noPin', { collectionAt: getIsoTime(13), lat: null, lng: null }],
+  ['collected', { collectionAt: getIsoTime(13), status: 'collected' }],
+  ['laterDay', { collectionAt: getIsoTime(0, 0, 1) }],
+  ['unscheduled', { collectionAt: null }],
+])('a job is excluded with the reason %s', (expectedReason, fields) => {
+  const job = buildPinnedJob(fields);
 
-  expect(route).toMatchObject({ stops: [], unpinnedCount: 1 });
+  const route = planRoute([job], { range: 'next14Days' });
+
+  expect(route).toMatchObject({ stops: [], excludedJobs: [{ job, exclusionReason: expectedReason }] });
 });

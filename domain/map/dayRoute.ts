@@ -1,7 +1,14 @@
 import { isSameHour, startOfHour } from 'date-fns';
 
-import { type DatedJob, getDateInterval, type JobFilters, listJobEvents, SCOPE_EVENT_KINDS } from '../jobFilters';
-import type { Job } from '../types';
+import {
+  type DatedJob,
+  getDateInterval,
+  type JobFilters,
+  listJobEvents,
+  SCOPE_EVENT_KINDS,
+  type VisibleJob,
+} from '../jobFilters';
+import type { Job, Scope } from '../types';
 import { type Coordinates, getDistanceMeters } from './coordinates';
 import { type PinnedJob, splitByPin } from './jobLocations';
 import { orderStops } from './routeOrder';
@@ -13,12 +20,19 @@ interface RouteStop extends PinnedJob {
   distanceMeters: number;
 }
 
+export type ExclusionReason = 'noPin' | 'collected' | 'laterDay' | 'unscheduled';
+
+interface ExcludedJob extends VisibleJob {
+  exclusionReason: ExclusionReason;
+}
+
 export interface DayRoute {
   day: 'today' | 'tomorrow';
+  scope: Scope;
   stops: RouteStop[];
   totalMeters: number;
-  /** The number of remaining stops that are left out because their job has no pin. */
-  unpinnedCount: number;
+  /** The jobs that have no stop. Those that lack only a pin are first. */
+  excludedJobs: ExcludedJob[];
 }
 
 /** A collection remains until the job leaves `booked`, and a drop-off while the job is open, even past its time. */
@@ -33,11 +47,22 @@ function listRemainingStops(job: Job, { range, scope }: JobFilters, now: Date): 
   return events.map((event) => ({ job, event }));
 }
 
+function getExclusionReason({ job, event }: VisibleJob, dayFilters: JobFilters, now: Date): ExclusionReason {
+  if (!event) return 'unscheduled';
+  if (event.time >= getDateInterval(dayFilters.range, now).end) return 'laterDay';
+  return listRemainingStops(job, dayFilters, now).length > 0 ? 'noPin' : 'collected';
+}
+
 /** Plans tomorrow when `filters.range` is tomorrow, and otherwise today. */
-export function planDayRoute(openJobs: readonly Job[], filters: JobFilters, origin: Coordinates, now: Date): DayRoute {
+export function planDayRoute(
+  jobs: readonly VisibleJob[],
+  filters: JobFilters,
+  origin: Coordinates,
+  now: Date,
+): DayRoute {
   const day = filters.range === 'tomorrow' ? 'tomorrow' : 'today';
-  const remainingStops = openJobs.flatMap((job) => listRemainingStops(job, { ...filters, range: day }, now));
-  const { pinned, unpinned } = splitByPin(remainingStops);
+  const dayFilters: JobFilters = { ...filters, range: day };
+  const { pinned } = splitByPin(jobs.flatMap(({ job }) => listRemainingStops(job, dayFilters, now)));
   const timedStops = pinned.map((stop) => ({ ...stop, timeSlot: startOfHour(stop.event.time).getTime() }));
 
   const stops = orderStops(origin, timedStops).map((stop, index, orderedStops) => ({
@@ -46,5 +71,11 @@ export function planDayRoute(openJobs: readonly Job[], filters: JobFilters, orig
     distanceMeters: getDistanceMeters(orderedStops[index - 1]?.coordinates ?? origin, stop.coordinates),
   }));
   const totalMeters = stops.reduce((sum, { distanceMeters }) => sum + distanceMeters, 0);
-  return { day, stops, totalMeters, unpinnedCount: unpinned.length };
+
+  const routedJobs = new Set(stops.map(({ job }) => job));
+  const excludedJobs = jobs
+    .filter(({ job }) => !routedJobs.has(job))
+    .map((item) => ({ ...item, exclusionReason: getExclusionReason(item, dayFilters, now) }))
+    .sort((first, second) => Number(second.exclusionReason === 'noPin') - Number(first.exclusionReason === 'noPin'));
+  return { day, scope: filters.scope, stops, totalMeters, excludedJobs };
 }

@@ -34,7 +34,7 @@ export function useMapSelection(options: MapSelectionOptions) {
   function selectJob(job: Job) {
     const location = getCoordinates(job);
     setSelectedJobId(job.id);
-    setFocus(location && { kind: 'center', location });
+    setFocus(location ? { kind: 'center', location } : { kind: 'fit', locations: overviewLocations });
   }
 
   function clearSelection() {

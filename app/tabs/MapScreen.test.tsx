@@ -56,6 +56,14 @@ describe('markers', () => {
     expect(getCamera()).toBe(camera);
   });
 
+  test('the map is unmounted while another tab is open', async () => {
+    await openMapTab();
+
+    await pressControl('tab', 'Jobs');
+
+    expect(screen.queryByTestId('map', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('an empty range says so', async () => {
     await openMapTab([]);
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -35,6 +36,7 @@ export function JobMap({ content, jobRequest }: JobMapProps) {
   const customers = useAppSelector(selectCustomers);
   const filters = useAppSelector(selectJobFilters);
   const serviceArea = useServiceArea();
+  const isFocused = useIsFocused();
   const tabBarClearance = useTabBarClearance();
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const [panelHeight, setPanelHeight] = useState<number>(sizes.touchTarget);
@@ -50,7 +52,7 @@ export function JobMap({ content, jobRequest }: JobMapProps) {
   const { selectedJob, focus, selectJob, clearSelection, fitLocations } = useMapSelection({
     overviewLocations,
     // The user's coordinates are left out, so that the map stays still while they move.
-    overviewKey: [isUserInOverview, ...markedLocations.map(getLocationKey)].join(' '),
+    overviewKey: [isFocused, isUserInOverview, ...markedLocations.map(getLocationKey)].join(' '),
     resetKey: JSON.stringify([filters, list?.kind]),
     jobRequest,
   });
@@ -108,14 +110,17 @@ export function JobMap({ content, jobRequest }: JobMapProps) {
 
   return (
     <View style={[styles.container, { paddingBottom: tabBarClearance }]}>
-      <MapCanvas
-        focus={focus}
-        markers={markers}
-        path={route && locations}
-        padding={{ top: TOP_PADDING, bottom: tabBarClearance + panelHeight }}
-        onPress={clearSelection}
-        style={styles.map}
-      />
+      {/* On Android, react-native-maps 1.27 restores the markers that were removed while its screen was hidden. */}
+      {isFocused && (
+        <MapCanvas
+          focus={focus}
+          markers={markers}
+          path={route && locations}
+          padding={{ top: TOP_PADDING, bottom: tabBarClearance + panelHeight }}
+          onPress={clearSelection}
+          style={styles.map}
+        />
+      )}
       <MapChips content={content} />
       <View style={styles.panel} onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
         {renderPanel()}

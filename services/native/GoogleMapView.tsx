@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { Fragment, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type LatLng, type MapPressEvent, Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -69,6 +69,10 @@ export function GoogleMapView({ camera, padding, palette, markers, path, onPress
     if (action !== 'marker-press') onPress({ lat: coordinate.latitude, lng: coordinate.longitude });
   }
 
+  // On Android, react-native-maps 1.27 overwrites the child at the index of an inserted one, which then cannot be
+  // removed. Remounting all children together makes every insertion an append.
+  const childrenKey = [Boolean(path), ...markers.map(({ key }) => key)].join();
+
   return (
     <MapView
       ref={mapRef}
@@ -85,8 +89,14 @@ export function GoogleMapView({ camera, padding, palette, markers, path, onPress
       onMapReady={() => setIsReady(true)}
       onPress={handlePress}
     >
-      {isReady && path && <Polyline coordinates={path.map(toLatLng)} strokeColor={palette.path} strokeWidth={3} />}
-      {isReady && markers.map((marker) => <StaticMarker key={marker.key} marker={marker} />)}
+      {isReady && (
+        <Fragment key={childrenKey}>
+          {path && <Polyline coordinates={path.map(toLatLng)} strokeColor={palette.path} strokeWidth={3} />}
+          {markers.map((marker) => (
+            <StaticMarker key={marker.key} marker={marker} />
+          ))}
+        </Fragment>
+      )}
     </MapView>
   );
 }

@@ -82,6 +82,16 @@ test('a marker tracks its view only until it has been drawn', () => {
   expect(screen.getByLabelText('Nora')).toHaveProp('tracksViewChanges', false);
 });
 
+test('a marker is remounted when another is inserted before it', () => {
+  const { props } = renderMap();
+  fireEvent(getNativeMap(), 'mapReady');
+  act(() => jest.runOnlyPendingTimers());
+
+  screen.rerender(<GoogleMapView {...props} markers={[{ ...MARKER, key: 'other job', label: 'Mateo' }, MARKER]} />);
+
+  expect(screen.getByLabelText('Nora')).toHaveProp('tracksViewChanges', true);
+});
+
 test('a press on the map reports its coordinates', () => {
   const { props } = renderMap();
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Sheet } from './Sheet';
 import { showToast, ToastHost } from './Toast';
@@ -51,6 +52,12 @@ test('an action closes only its own toast', async () => {
 
   expect(screen.queryByText('Job booked')).toBeNull();
   expect(screen.getByText('Delivered')).toBeOnTheScreen();
+});
+
+test('a screen reader is told the detail and the action', async () => {
+  await addToast({ message: 'Delivered', detail: '#1 Nora', action: { label: 'Undo', onPress: jest.fn() } });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Delivered. #1 Nora. Undo is available');
 });
 
 test('a pinned toast ends with its host', async () => {

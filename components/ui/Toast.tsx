@@ -57,7 +57,9 @@ function hideToast(toastId: number): void {
 /** Replaces the toasts on screen, except pinned ones. */
 export function showToast(options: ToastOptions): void {
   setVisibleToasts([...visibleToasts.filter(({ isPinned }) => isPinned), { ...options, id: ++lastToastId }]);
-  AccessibilityInfo.announceForAccessibility(options.message);
+  const { message, detail, action } = options;
+  const sentences = [message, detail, action && `${action.label} is available`];
+  AccessibilityInfo.announceForAccessibility(sentences.filter(Boolean).join('. '));
 }
 
 /** Keeps toasts at the top, off the controls of an open sheet, until the returned function is called. */

@@ -7,15 +7,14 @@ import { getErrorMessage } from '../domain/errorMessages';
 import { fetchSessionToken } from '../services/api/authApi';
 import { createHttpClient } from '../services/api/httpClient';
 import { toRequestFailure } from '../services/api/requestFailure';
+import { useAsyncAction } from './useAsyncAction';
 
 export function useSignIn() {
   const services = useServices();
   const sessionManager = useSessionManager();
-  const [isSigningIn, setIsSigningIn] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function signIn(): Promise<void> {
-    setIsSigningIn(true);
+  const [signIn, isSigningIn] = useAsyncAction(async () => {
     setErrorMessage(null);
     try {
       const grant = await services.signIn.requestAuthorization();
@@ -23,8 +22,7 @@ export function useSignIn() {
     } catch (error) {
       setErrorMessage(getErrorMessage(isAxiosError(error) ? toRequestFailure(error).code : null));
     }
-    setIsSigningIn(false);
-  }
+  });
 
   return { signIn, isSigningIn, errorMessage };
 }

@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { inviteCodeSchema } from '../../domain/fieldSchemas';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOpenOrganization } from '../../hooks/useOpenOrganization';
 import { useAcceptInviteMutation } from '../../store/endpoints/organizations';
 import type { StackScreenProps } from '../navigation/routes';
@@ -19,21 +20,23 @@ const formSchema = z.object({ code: inviteCodeSchema });
 export function AcceptInviteScreen({ navigation }: StackScreenProps<'AcceptInvite'>) {
   const [acceptInvite] = useAcceptInviteMutation();
   const openOrganization = useOpenOrganization();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { code: '' },
   });
 
-  const submitForm = handleSubmit(async (values) => {
-    const { data: organization, error } = await acceptInvite(values);
-    if (organization) openOrganization(organization);
-    else setError('code', { message: getErrorMessage(error.code) });
-  });
+  const [submitForm, isSubmitting] = useAsyncAction(
+    handleSubmit(async (values) => {
+      const { data: organization, error } = await acceptInvite(values);
+      if (organization) openOrganization(organization);
+      else setError('code', { message: getErrorMessage(error.code) });
+    }),
+  );
 
   return (
     <ScrollScreen
       header={<ScreenHeader title="Enter invite code" onBack={navigation.goBack} />}
-      actionBar={<Button label="Join" isLoading={formState.isSubmitting} onPress={submitForm} />}
+      actionBar={<Button label="Join" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <OfflineBanner message="You are offline. Joining an organization needs a connection." />
       <FormCard
@@ -51,7 +54,7 @@ export function AcceptInviteScreen({ navigation }: StackScreenProps<'AcceptInvit
               onChangeText={field.onChange}
               error={fieldState.error?.message}
               autoFocus
-              onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
+              onSubmitEditing={submitForm}
             />
           )}
         />

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildOrganization } from '../../tests/support/builders';
-import { launchApp, pressButton } from '../../tests/support/renderApp';
+import { launchApp, pressButton, pressButtonTwice } from '../../tests/support/renderApp';
 
 async function fillForm(name) {
   const routes = { 'POST /orgs': () => ({ ...buildOrganization(), role: 'manager' }) };
@@ -18,6 +18,14 @@ test('a created organization opens on its Jobs tab', async () => {
 
   expect(server.listRequests('POST /orgs')).toMatchObject([{ body: { name: 'Canal Street Cycles' } }]);
   expect(await screen.findByRole('tab', { name: 'Jobs' })).toBeSelected();
+});
+
+test('a double tap creates one organization', async () => {
+  const { server } = await fillForm('Canal Street Cycles');
+
+  await pressButtonTwice('Create');
+
+  expect(server.listRequests('POST /orgs')).toHaveLength(1);
 });
 
 test('a blank name is refused beside the field', async () => {

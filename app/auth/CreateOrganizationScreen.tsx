@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { organizationNameSchema } from '../../domain/fieldSchemas';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useOpenOrganization } from '../../hooks/useOpenOrganization';
 import { useCreateOrganizationMutation } from '../../store/endpoints/organizations';
@@ -26,16 +27,18 @@ export function CreateOrganizationScreen({ navigation }: StackScreenProps<'Creat
   });
   useDiscardConfirmation(formState.isDirty);
 
-  const submitForm = handleSubmit(async (values) => {
-    const { data: organization, error } = await createOrganization(values);
-    if (organization) openOrganization(organization);
-    else setError('name', { message: getErrorMessage(error.code) });
-  });
+  const [submitForm, isSubmitting] = useAsyncAction(
+    handleSubmit(async (values) => {
+      const { data: organization, error } = await createOrganization(values);
+      if (organization) openOrganization(organization);
+      else setError('name', { message: getErrorMessage(error.code) });
+    }),
+  );
 
   return (
     <ScrollScreen
       header={<ScreenHeader title="Create organization" onBack={navigation.goBack} />}
-      actionBar={<Button label="Create" isLoading={formState.isSubmitting} onPress={submitForm} />}
+      actionBar={<Button label="Create" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <OfflineBanner message="You are offline. Creating an organization needs a connection." />
       <FormCard
@@ -51,7 +54,7 @@ export function CreateOrganizationScreen({ navigation }: StackScreenProps<'Creat
           autoCapitalize="words"
           autoFocus
           enterKeyHint="done"
-          onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
+          onSubmitEditing={submitForm}
         />
       </FormCard>
     </ScrollScreen>

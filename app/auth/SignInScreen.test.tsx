@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pressButton } from '../../tests/support/renderApp';
+import { launchApp, pressButton, pressButtonTwice } from '../../tests/support/renderApp';
 import { ErrorResponse, withholdResponse } from '../../tests/support/StubServer';
 
 const launchSignedOut = (routes = {}) =>
@@ -20,6 +20,14 @@ test('the button is busy while the code is exchanged', async () => {
   await pressButton('Sign in');
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeBusy();
+});
+
+test('a double tap opens the browser once', async () => {
+  const { services } = await launchSignedOut();
+
+  await pressButtonTwice('Sign in');
+
+  expect(services.signIn.requestAuthorization).toHaveBeenCalledTimes(1);
 });
 
 test('closing the browser returns to the button without an error', async () => {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LIMITS } from '../../constants/rules.generated';
 import { buildCustomer, buildJob, buildMember, buildTemplate, USER_ID } from '../../tests/support/builders';
 import { USER_COORDINATES } from '../../tests/support/fakeMap';
-import { pressButton, pressControl, renderApp } from '../../tests/support/renderApp';
+import { pressButton, pressButtonTwice, pressControl, renderApp } from '../../tests/support/renderApp';
 
 const NORA_LOCATION = { address: '12 Quarry Lane', lat: 44.48, lng: -73.18 };
 const GEOCODED_PIN = { lat: 44.5, lng: -73.2 };
@@ -241,12 +241,8 @@ describe('saving', () => {
 
   test('a double tap creates one job', async () => {
     const app = await startJobForNora();
-    const saveButton = screen.getByRole('button', { name: 'Save job' });
 
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressButtonTwice('Save job');
 
     expect(app.listOutboxEntries()).toHaveLength(1);
   });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
 
 import { buildJob, buildNote, buildStatusChange, ORG_ID } from '../../tests/support/builders';
-import { pressButton, pressControl } from '../../tests/support/renderApp';
+import { pressButton, pressButtonTwice, pressControl } from '../../tests/support/renderApp';
 import { COLLEAGUE_ID, renderJobs } from '../../tests/support/renderJobs';
 import { getDayTime } from '../../tests/support/schedule';
 import { ErrorResponse, withholdResponse } from '../../tests/support/StubServer';
@@ -53,6 +53,15 @@ test('cached jobs show newest first, by day, before the server answers', async (
 
   expect(listJobNumbers()).toEqual([3, 2]);
   expect(screen.getByRole('heading', { name: /^Today · / })).toBeOnTheScreen();
+});
+
+test('a double tap on a row opens one screen', async () => {
+  await openHistory([todayJob]);
+  await pressButtonTwice(/Nora Whitfield/);
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Search finished jobs')).toBeOnTheScreen();
 });
 
 test('scrolling past the cache lists every job once, in order', async () => {

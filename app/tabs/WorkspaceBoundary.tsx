@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { ErrorState } from '../../components/ui/ErrorState';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import { useSession } from '../../contexts/SessionContext';
 import { getErrorMessage } from '../../domain/errorMessages';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectSyncError, selectWorkspace } from '../../store/selectors';
 import { TabHeader } from './TabHeader';
@@ -19,13 +20,7 @@ export function WorkspaceBoundary({ title, children }: WorkspaceBoundaryProps) {
   const { sync } = useSession();
   const hasWorkspace = useAppSelector((state) => selectWorkspace(state) !== undefined);
   const errorCode = useAppSelector(selectSyncError);
-  const [isRetrying, setIsRetrying] = useState(false);
-
-  async function retrySync() {
-    setIsRetrying(true);
-    await sync.syncNow();
-    setIsRetrying(false);
-  }
+  const [retrySync, isRetrying] = useAsyncAction(() => sync.syncNow());
 
   if (hasWorkspace) return children;
   return (

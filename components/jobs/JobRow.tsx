@@ -48,6 +48,8 @@ export const JobRow = memo(function JobRow({
   const details = [formatJobNumber(job.number), formatJobDate(job, hasDayHeading, today), !hasBikeTitle && job.bike];
 
   function openJob() {
+    // A second tap during the transition would push the screen twice.
+    if (!navigation.isFocused()) return;
     // The job is in memory even when storing it fails, and the server still has it.
     if (job.completedAt !== null && job.number !== null) sync.cacheJob(job).catch(() => {});
     // `navigate` would replace the Job Detail screen that lists this row as service history.

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { LIMITS } from '../../constants/rules.generated';
 import { buildJob } from '../../tests/support/builders';
-import { pressButton, pressControl } from '../../tests/support/renderApp';
+import { pressButton, pressButtonTwice, pressControl } from '../../tests/support/renderApp';
 import { renderJobs } from '../../tests/support/renderJobs';
 import { getDayTime } from '../../tests/support/schedule';
 
@@ -85,12 +85,8 @@ test('saving clears the draft', async () => {
 
 test('a double tap saves one note', async () => {
   const app = await typeNote('Rear hub is loose');
-  const button = screen.getByRole('button', { name: 'Save note' });
 
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await pressButtonTwice('Save note');
 
   expect(app.listOutboxEntries()).toHaveLength(1);
 });

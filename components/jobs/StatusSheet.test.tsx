@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { UNDO_WINDOW_MS } from '../../domain/outbox/queue';
 import { buildJob, USER_ID } from '../../tests/support/builders';
-import { pressButton } from '../../tests/support/renderApp';
+import { pressButton, pressButtonTwice } from '../../tests/support/renderApp';
 import { renderJobs } from '../../tests/support/renderJobs';
 import { getDayTime } from '../../tests/support/schedule';
 
@@ -39,12 +39,8 @@ test('an option saves at once and closes the sheet', async () => {
 
 test('a double tap saves one change', async () => {
   const app = await openStatusSheet('booked');
-  const option = screen.getByRole('button', { name: /^Collected, / });
 
-  await act(async () => {
-    fireEvent.press(option);
-    fireEvent.press(option);
-  });
+  await pressButtonTwice(/^Collected, /);
 
   expect(app.listOutboxEntries()).toHaveLength(1);
 });

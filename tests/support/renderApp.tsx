@@ -112,3 +112,12 @@ export async function pressControl(role: string, name: string | RegExp): Promise
 }
 
 export const pressButton = (name: string | RegExp) => pressControl('button', name);
+
+/** Both presses arrive before the next render. */
+export async function pressButtonTwice(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../ui/Avatar';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectUserId } from '../../store/selectors';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
@@ -14,10 +16,12 @@ interface ProfileCardProps {
 }
 
 export function ProfileCard({ displayName, roleLabel, onPress }: ProfileCardProps) {
+  const userId = useAppSelector(selectUserId);
+
   return (
     <Card isPadded={false}>
       <Pressable aria-label={`Profile, ${displayName}, ${roleLabel}`} onPress={onPress} style={styles.row}>
-        <Avatar name={displayName} size={56} />
+        <MemberAvatar userId={userId} name={displayName} size={56} />
         <View style={styles.labels}>
           <Text variant="cardTitle" numberOfLines={2}>
             {displayName}

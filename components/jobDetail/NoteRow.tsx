@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatDateTime } from '../../domain/dateFormat';
 import type { Note } from '../../domain/types';
 import { useMemberName } from '../../hooks/useMemberName';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { PendingIcon } from '../sync/PendingIcon';
-import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/theme';
 
@@ -20,7 +20,7 @@ export const NoteRow = memo(function NoteRow({ note, today }: NoteRowProps) {
     <View role="article" aria-label={`Note by ${authorName}`} style={styles.note}>
       <View style={styles.header}>
         <View aria-hidden>
-          <Avatar name={authorName} size={26} />
+          <MemberAvatar userId={note.authorId} name={authorName} size={26} />
         </View>
         <Text variant="detail" weight="semibold" numberOfLines={1} style={styles.author}>
           {authorName}

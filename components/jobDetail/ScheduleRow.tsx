@@ -5,7 +5,7 @@ import { getFirstName } from '../../domain/text';
 import type { Job } from '../../domain/types';
 import { useMember } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
-import { Avatar } from '../ui/Avatar';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/theme';
@@ -22,9 +22,11 @@ function ScheduledTime({ label, time }: { label: string; time: string | null }) 
       {time ? (
         <View style={styles.dateTime}>
           <Text variant="detail" weight="semibold">
-            {formatRelativeDay(time, today)}
+            {formatRelativeDay(time, today)},
           </Text>
-          <Text variant="detail">{formatTime(time)}</Text>
+          <Text variant="detail" weight="semibold">
+            {formatTime(time)}
+          </Text>
         </View>
       ) : (
         <Text variant="detail" weight="medium" color="textSecondary">
@@ -40,7 +42,7 @@ function AssignedMechanic({ userId }: { userId: string | null }) {
   return (
     <View accessible role="group" aria-label={`Mechanic: ${name ?? 'Unassigned'}`} style={styles.mechanic}>
       {name ? (
-        <Avatar name={name} size={AVATAR_SIZE} />
+        <MemberAvatar userId={userId} name={name} size={AVATAR_SIZE} />
       ) : (
         <Icon name="person-circle-outline" size={AVATAR_SIZE} color="textSecondary" />
       )}

@@ -6,7 +6,7 @@ import type { VisibleJob } from '../../domain/jobFilters';
 import { formatJobNumber } from '../../domain/outbox/subject';
 import type { ServiceItem } from '../../domain/types';
 import { useCustomer, useMember } from '../../hooks/useStore';
-import { Avatar } from '../ui/Avatar';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon, type IconName } from '../ui/Icon';
@@ -66,7 +66,7 @@ export const JobCard = memo(function JobCard({ job, event, hasDayHeading, noteEx
         {job.bike !== '' && <DetailLine icon="bicycle-outline" text={job.bike} />}
         <DetailLine icon="location-outline" text={job.address || 'No address'}>
           <ItemProgress items={job.serviceItems} />
-          {mechanic && <Avatar name={mechanic.displayName} size={26} />}
+          {mechanic && <MemberAvatar userId={mechanic.userId} name={mechanic.displayName} size={26} />}
         </DetailLine>
         {noteExcerpt ? <NoteExcerpt text={noteExcerpt} /> : null}
       </Pressable>

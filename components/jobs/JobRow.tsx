@@ -7,15 +7,16 @@ import { formatRelativeDay, formatTime } from '../../domain/dateFormat';
 import { formatEvent } from '../../domain/jobEventFormat';
 import { listJobEvents } from '../../domain/jobFilters';
 import { formatJobNumber } from '../../domain/outbox/subject';
+import { STATUS_LABELS } from '../../domain/status';
 import type { Job } from '../../domain/types';
 import { useCustomer, useMember } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { PendingIcon } from '../sync/PendingIcon';
-import { Avatar } from '../ui/Avatar';
+import { IconTile } from '../ui/IconTile';
 import { Pressable } from '../ui/Pressable';
-import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
-import { spacing } from '../ui/theme';
+import { spacing, STATUS_APPEARANCE } from '../ui/theme';
 import { NoteExcerpt } from './NoteExcerpt';
 
 interface JobRowProps {
@@ -45,7 +46,8 @@ export const JobRow = memo(function JobRow({
   const customer = useCustomer(job.customerId);
   const mechanic = useMember(job.assignedMechanicId);
   const hasBikeTitle = titleField === 'bike' && job.bike !== '';
-  const details = [formatJobNumber(job.number), formatJobDate(job, hasDayHeading, today), !hasBikeTitle && job.bike];
+  const { icon, color } = STATUS_APPEARANCE[job.status];
+  const details = [formatJobDate(job, hasDayHeading, today), !hasBikeTitle && job.bike];
 
   function openJob() {
     // A second tap during the transition would push the screen twice.
@@ -59,17 +61,25 @@ export const JobRow = memo(function JobRow({
   return (
     <Pressable onPress={openJob} style={styles.container}>
       <View style={styles.row}>
-        <Text weight="semibold" numberOfLines={1} style={styles.text}>
-          {hasBikeTitle ? job.bike : customer?.name}
-        </Text>
+        <IconTile icon={icon} color={color} />
+        <View style={styles.labels}>
+          <View style={styles.titleRow}>
+            <Text weight="semibold" numberOfLines={1} style={styles.title}>
+              {hasBikeTitle ? job.bike : customer?.name}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {formatJobNumber(job.number)}
+            </Text>
+          </View>
+          <Text variant="caption" color="textSecondary" numberOfLines={titleField === 'bike' ? 2 : 1}>
+            <Text variant="caption" weight="semibold" color={color}>
+              {STATUS_LABELS[job.status]}
+            </Text>
+            {` · ${details.filter(Boolean).join(' · ')}`}
+          </Text>
+        </View>
         <PendingIcon entityId={job.id} />
-        <StatusPill status={job.status} />
-      </View>
-      <View style={styles.row}>
-        <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.text}>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-        {mechanic && <Avatar name={mechanic.displayName} size={24} />}
+        {mechanic && <MemberAvatar userId={mechanic.userId} name={mechanic.displayName} size={26} />}
       </View>
       {noteExcerpt ? <NoteExcerpt text={noteExcerpt} /> : null}
     </Pressable>
@@ -78,6 +88,8 @@ export const JobRow = memo(function JobRow({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  labels: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  title: { flexShrink: 1 },
 });

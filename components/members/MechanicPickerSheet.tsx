@@ -2,9 +2,9 @@ import { ROLE_LABELS } from '../../domain/roles';
 import { compareText } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectActiveMembers } from '../../store/selectors';
-import { Avatar } from '../ui/Avatar';
 import { OptionRow } from '../ui/OptionRow';
 import { Sheet } from '../ui/Sheet';
+import { MemberAvatar } from './MemberAvatar';
 
 interface MechanicPickerSheetProps {
   selectedUserId: string | null;
@@ -25,7 +25,7 @@ export function MechanicPickerSheet({ selectedUserId, onSelect, onClose }: Mecha
           key={userId}
           title={displayName}
           description={ROLE_LABELS[role]}
-          leading={<Avatar name={displayName} size={46} />}
+          leading={<MemberAvatar userId={userId} name={displayName} size={46} />}
           isSelected={userId === selectedUserId}
           onPress={() => onSelect(userId)}
         />

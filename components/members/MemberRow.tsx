@@ -3,8 +3,8 @@ import { formatCount } from '../../domain/text';
 import type { Member } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOpenJobCount, selectUserId } from '../../store/selectors';
-import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
+import { MemberAvatar } from './MemberAvatar';
 
 interface MemberRowProps {
   member: Member;
@@ -16,7 +16,7 @@ export function MemberRow({ member: { userId, displayName, role }, onPress }: Me
   const openJobCount = useAppSelector((state) => selectOpenJobCount(state, userId));
   return (
     <ListRow
-      leading={<Avatar name={displayName} />}
+      leading={<MemberAvatar userId={userId} name={displayName} />}
       title={isCurrentUser ? `${displayName} (you)` : displayName}
       subtitle={`${ROLE_LABELS[role]} · ${formatCount(openJobCount, 'open job')}`}
       onPress={onPress}

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getAvatarColor } from './avatarColors';
 import { Text } from './Text';
-import { AVATAR_COLORS, radii } from './theme';
+import { radii } from './theme';
 
-interface AvatarProps {
+export interface AvatarProps {
   name: string;
   size?: number;
+  color?: string;
 }
 
 function getInitials(name: string): string {
@@ -17,18 +19,13 @@ function getInitials(name: string): string {
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }
 
-function getBackgroundColor(name: string) {
-  const checksum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
-}
-
-export function Avatar({ name, size = 36 }: AvatarProps) {
+export function Avatar({ name, size = 36, color = getAvatarColor(name) }: AvatarProps) {
   return (
     <View
       accessible
       role="img"
       aria-label={name}
-      style={[styles.circle, { width: size, height: size, backgroundColor: getBackgroundColor(name) }]}
+      style={[styles.circle, { width: size, height: size, backgroundColor: color }]}
     >
       <Text
         weight="semibold"

@@ -4,7 +4,7 @@ import { formatRelativeDay } from '../../domain/dateFormat';
 import { formatCount } from '../../domain/text';
 import { getWeekDays, type MechanicLoad } from '../../domain/workload';
 import { useToday } from '../../hooks/useToday';
-import { Avatar } from '../ui/Avatar';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
@@ -50,7 +50,7 @@ export function MechanicLoadCard({ mechanic, weekIndex, maxJobCount, onOpenJobs 
         {userId === null ? (
           <IconTile icon="person-outline" color="warning" size={26} />
         ) : (
-          <Avatar name={name} size={26} />
+          <MemberAvatar userId={userId} name={name} size={26} />
         )}
         <Text weight="semibold" numberOfLines={1} style={styles.name}>
           {name}

@@ -84,7 +84,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
 };
 
 /** Backgrounds for initials in `onBrand`. */
-export const AVATAR_COLORS = ['#4338ca', '#0f766e', '#be185d', '#b45309', '#0369a1', '#7e22ce'];
+export const AVATAR_COLORS = ['#4338ca', '#0f766e', '#be185d', '#b45309', '#0369a1', '#4d7c0f', '#a21caf', '#b91c1c'];
 
 /** Returns the six-digit `hexColor` at 13% opacity. */
 export const getTint = (hexColor: string) => `${hexColor}21`;

@@ -25,14 +25,14 @@ test('tomorrow starts at local midnight', () => {
 });
 
 test('a time on the current day starts with Today', () => {
-  expect(formatDateTime(new Date(2027, 0, 12, 9, 30).toISOString(), NOW)).toMatch(/^Today 0?9.30/);
+  expect(formatDateTime(new Date(2027, 0, 12, 9, 30).toISOString(), NOW)).toMatch(/^Today, 0?9.30/);
 });
 
 test.each([
   [NOW, 'just now'],
   [addMinutes(NOW, 2), 'just now'],
   [subMinutes(NOW, 59), '59 min ago'],
-  [subHours(NOW, 24), `yesterday ${formatTime(NOW)}`],
+  [subHours(NOW, 24), `yesterday, ${formatTime(NOW)}`],
 ])('the time since %p reads "%s"', (date, expectedText) => {
   expect(formatTimeAgo(date, NOW)).toBe(expectedText);
 });

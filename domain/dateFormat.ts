@@ -40,17 +40,17 @@ export function formatRelativeDay(date: DateInput, now: DateInput): string {
   return getRelativeDayName(date, now) ?? formatDay(date, now);
 }
 
-/** Returns "Today 09:30" or "Fri 15 Jan 16:00". */
+/** Returns "Today, 09:30" or "Fri 15 Jan, 16:00". */
 export function formatDateTime(date: DateInput, now: DateInput): string {
-  return `${formatRelativeDay(date, now)} ${formatTime(date)}`;
+  return `${formatRelativeDay(date, now)}, ${formatTime(date)}`;
 }
 
-/** Returns the end of a sentence: "just now", "5 min ago", "today 09:30" or "Fri 8 Jan 16:00". */
+/** Returns the end of a sentence: "just now", "5 min ago", "today, 09:30" or "Fri 8 Jan, 16:00". */
 export function formatTimeAgo(date: DateInput, now: DateInput): string {
   const minuteCount = differenceInMinutes(now, date);
   if (minuteCount < 1) return 'just now';
   if (minuteCount < 60) return `${minuteCount} min ago`;
-  return `${getRelativeDayName(date, now)?.toLowerCase() ?? formatDay(date, now)} ${formatTime(date)}`;
+  return `${getRelativeDayName(date, now)?.toLowerCase() ?? formatDay(date, now)}, ${formatTime(date)}`;
 }
 
 /** Returns "09:30" for today, "Mon" for the six days before, then "4 Jan", or "4 Jan 2026" outside the year of `now`. */

@@ -118,7 +118,7 @@ describe('the viewer', () => {
 
     expect(screen.getByText('Before')).toBeOnTheScreen();
     expect(screen.getByText('Mia Okafor')).toBeOnTheScreen();
-    expect(screen.getByText(/^Today 12:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Today, 12:00/)).toBeOnTheScreen();
   });
 
   test('moves to the next photo with a button', async () => {

@@ -19,6 +19,7 @@ import { messaging } from './messaging';
 import { network } from './network';
 import { openSettings } from './openSettings';
 import { openUrl } from './openUrl';
+import { MAP_UNAVAILABLE_KEY } from './pageContract';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { sharing } from './sharing';
@@ -40,7 +41,7 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     imageProcessor,
     links: createLinkService(openUrl, openSettings),
     location: browserLocation,
-    map: { MapView: PreviewMapView },
+    map: { MapView: localStorage.getItem(MAP_UNAVAILABLE_KEY) ? null : PreviewMapView },
     messaging,
     network,
     photoFiles,

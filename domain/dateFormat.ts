@@ -19,8 +19,10 @@ const formatDayWithoutYear = createFormatter({ weekday: 'short', day: 'numeric',
 const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
 const formatDayWithYear = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
-/** Returns "09:30" or "9:30 AM". Like every function here, it follows the device locale. */
-export const formatTime = createFormatter({ timeStyle: 'short' });
+const formatLocaleTime = createFormatter({ timeStyle: 'short' });
+
+/** Returns "09:30", or "9:30 AM" with a no-break space. Like every function here, it follows the device locale. */
+export const formatTime = (date: DateInput) => formatLocaleTime(date).replace(' ', '\u00a0');
 
 /** Returns "Tue". */
 export const formatWeekday = createFormatter({ weekday: 'short' });

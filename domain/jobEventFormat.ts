@@ -15,9 +15,7 @@ export const formatEventTime = ({ kind, time }: JobEvent) => `${EVENT_LABELS[kin
 export function formatEvent(event: JobEvent | null, now: Date): string {
   if (!event) return 'No date';
   if (isSameDay(event.time, now)) return formatEventTime(event);
-  // This text can wrap, and a no-break space keeps "AM" on the line of its hour.
-  const time = formatTime(event.time).replace(' ', '\u00a0');
-  return `${EVENT_LABELS[event.kind]} ${formatEventDay(event, now)}, ${time}`;
+  return `${EVENT_LABELS[event.kind]} ${formatEventDay(event, now)}, ${formatTime(event.time)}`;
 }
 
 /** Returns "Drop-off 16:00" on the day of `leadingEvent`, and otherwise only the day: "Drop-off Fri". */

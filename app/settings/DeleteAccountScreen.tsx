@@ -91,6 +91,7 @@ export function DeleteAccountScreen({ navigation }: StackScreenProps<'DeleteAcco
       <DeletionEffectList teams={teams} userId={userId} />
       <FormCard
         icon="trash"
+        iconColor="danger"
         title="This cannot be undone"
         description="Your name, email and phone number are erased, and so is everything Spokeday keeps on this phone. Your invites and API tokens stop working."
       >

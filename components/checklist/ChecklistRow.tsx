@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.quickAction,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   title: { flex: 1 },
   attribution: { maxWidth: '35%', textAlign: 'right' },

@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.quickAction,
     paddingLeft: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
 });

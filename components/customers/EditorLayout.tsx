@@ -47,7 +47,6 @@ export function EditorLayout<Values extends CustomerFormValues>(props: EditorLay
         actionBar={
           <Button
             label={saveLabel}
-            icon="checkmark"
             disabled={!isManager || exceedsCustomerLimit}
             isLoading={isSubmitting}
             onPress={submitForm}
@@ -68,5 +67,5 @@ const styles = StyleSheet.create({
   banner: { padding: spacing.md, paddingBottom: spacing.xs },
   form: { gap: spacing.md },
   // Text that is typed while the address is geocoded would not be saved.
-  locked: { pointerEvents: 'none', opacity: 0.6 },
+  locked: { pointerEvents: 'none' },
 });

@@ -5,21 +5,22 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import { spacing } from './theme';
+import { type ColorName, spacing } from './theme';
 
 interface FormCardProps {
   icon: IconName;
+  iconColor?: ColorName;
   title: string;
   description: string;
   children: ReactNode;
 }
 
 /** A card that explains a short form above its fields. */
-export function FormCard({ icon, title, description, children }: FormCardProps) {
+export function FormCard({ icon, iconColor, title, description, children }: FormCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon={icon} size={46} />
+        <IconTile icon={icon} color={iconColor} size={46} />
         <View style={styles.labels}>
           <Text variant="cardTitle">{title}</Text>
           <Text variant="detail" color="textSecondary">

@@ -24,7 +24,7 @@ export function ListRow({ title, subtitle, icon, iconColor, leading, trailing, o
     <>
       {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
       <View style={styles.labels}>
-        <Text weight="medium" numberOfLines={2}>
+        <Text weight="medium" numberOfLines={4}>
           {title}
         </Text>
         {subtitle ? (
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: 62,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: 11,
   },
   labels: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { closeSheet, fillField, getHeading, pauseRequests, pressButtons, waitForText } from './controls';
-import { captureState, test } from './fixtures';
+import { captureState, test, waitUntilStable } from './fixtures';
 import { CUSTOMER } from './sample';
 
 test('new job', async ({ sample, openDevice }) => {
@@ -26,8 +26,8 @@ test('existing job', async ({ sample, openDevice }) => {
   await captureState(page, 'edit-job-deleted');
 });
 
-test('address pin', async ({ workshop, openDevice }) => {
-  const { page } = await openDevice({ user: workshop.manager, permissions: [] });
+test('address pin', async ({ sample, openDevice }) => {
+  const { page } = await openDevice({ user: sample.manager, permissions: [] });
   await pressButtons(page, 'New job');
   await fillField(page, 'Customer', CUSTOMER.name);
   await fillField(page, 'Address', '12 Quary Lane, Lakeside');
@@ -41,6 +41,9 @@ test('address pin', async ({ workshop, openDevice }) => {
   await captureState(page, 'pin-confirmation');
   await closeSheet(page);
   await fillField(page, 'Address', 'The Old Boathouse behind the Lakeside Sailing Club');
-  await pressButtons(page, 'Save job', 'Use my location');
+  await pressButtons(page, 'Save job');
+  await waitForText(page, 'Place a pin');
+  await waitUntilStable(page);
+  await pressButtons(page, 'Use my location');
   await captureState(page, 'pin-location-denied');
 });

@@ -1,8 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { Image } from 'expo-image';
 
 import { setEntries, setNotices } from '../../store/slices/outbox';
-import { buildEntry, buildJob, buildJobCreate, buildNoteCreate, buildNotice } from '../../tests/support/builders';
+import {
+  buildEntry,
+  buildJob,
+  buildJobCreate,
+  buildNoteCreate,
+  buildNotice,
+  buildPhotoUpload,
+} from '../../tests/support/builders';
 import { launchApp, pressButton, renderApp } from '../../tests/support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
@@ -12,6 +20,14 @@ const rejectedNote = buildEntry(buildNoteCreate(job.id, 'Rear hub is pitted'), {
   state: 'rejected',
   lastError: 'JOB_NOT_FOUND',
 });
+
+function buildRejectedJobWithNotes(noteCount) {
+  const jobEntry = buildEntry(buildJobCreate(), { state: 'rejected' });
+  const noteEntries = Array.from({ length: noteCount }, (_, index) =>
+    buildEntry(buildNoteCreate(jobEntry.payload.jobId, `Note ${index + 1}`), { state: 'rejected' }),
+  );
+  return [jobEntry, ...noteEntries];
+}
 
 async function openSyncStatus({ entries = [], notices = [] }) {
   const app = await renderApp({ snapshot: { jobs: [job] } });
@@ -29,6 +45,12 @@ test('a queue of 2,000 entries mounts only its first rows', async () => {
 
   expect(screen.getByText(/^2.?000 changes queued/)).toBeOnTheScreen();
   expect(screen.getAllByText('Internal note').length).toBeLessThan(30);
+});
+
+test('an unsent photo shows its stored file as a thumbnail', async () => {
+  await openSyncStatus({ entries: [buildEntry(buildPhotoUpload(job.id, 'rim.jpg'))] });
+
+  expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: 'file:///photos/rim.jpg' });
 });
 
 test('a flagged entry shows its text and the reason', async () => {
@@ -65,14 +87,34 @@ test('a cancelled Discard keeps the entry', async () => {
 });
 
 test('Discard deletes a rejected job together with its note', async () => {
-  const jobEntry = buildEntry(buildJobCreate(), { state: 'rejected' });
-  const noteEntry = buildEntry(buildNoteCreate(jobEntry.payload.jobId), { state: 'rejected' });
-  const app = await openSyncStatus({ entries: [jobEntry, noteEntry] });
+  const app = await openSyncStatus({ entries: buildRejectedJobWithNotes(1) });
   app.answerNextDialog('Discard');
 
   await pressButton('Discard');
 
   expect(app.listOutboxEntries()).toEqual([]);
+});
+
+test('a rejected job with 500 notes mounts only the first three', async () => {
+  await openSyncStatus({ entries: buildRejectedJobWithNotes(500) });
+
+  expect(screen.getAllByText('Internal note')).toHaveLength(3);
+});
+
+test('Show more reveals the remaining notes of a rejected job', async () => {
+  await openSyncStatus({ entries: buildRejectedJobWithNotes(5) });
+
+  await pressButton('Show more');
+
+  expect(screen.getByText('Note 5')).toBeOnTheScreen();
+});
+
+test('Copy includes the notes that are not shown', async () => {
+  await openSyncStatus({ entries: buildRejectedJobWithNotes(5) });
+
+  await pressButton('Copy');
+
+  expect(setStringAsync).toHaveBeenLastCalledWith(expect.stringContaining('Note 5'));
 });
 
 test('the text of a former organization is reachable from the picker, without Retry', async () => {

@@ -1,14 +1,10 @@
-import { useState } from 'react';
-
+import { useIncrementalList } from '../../hooks/useIncrementalList';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
 import type { ColorName } from '../ui/theme';
-
-const INITIAL_ROW_COUNT = 3;
-const ROWS_PER_PAGE = 25;
 
 interface ReportSectionProps {
   title: string;
@@ -20,9 +16,8 @@ interface ReportSectionProps {
 }
 
 export function ReportSection({ title, icon, iconColor, rows, totalCount }: ReportSectionProps) {
-  const [maxRowCount, setMaxRowCount] = useState(INITIAL_ROW_COUNT);
+  const { visibleItems: visibleRows, hasMore, showMore } = useIncrementalList(rows);
   if (rows.length === 0) return null;
-  const visibleRows = rows.slice(0, maxRowCount);
 
   return (
     <>
@@ -34,13 +29,13 @@ export function ReportSection({ title, icon, iconColor, rows, totalCount }: Repo
         {visibleRows.map((row, index) => (
           <ListRow key={index} icon={icon} iconColor={iconColor} {...row} />
         ))}
-        {visibleRows.length < rows.length && (
+        {hasMore && (
           <Button
             label="Show more"
             aria-label={`Show more: ${title}`}
             variant="plain"
             size="small"
-            onPress={() => setMaxRowCount(maxRowCount + ROWS_PER_PAGE)}
+            onPress={showMore}
           />
         )}
       </ListGroup>

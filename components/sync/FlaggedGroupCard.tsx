@@ -8,6 +8,7 @@ import { formatCount } from '../../domain/text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDescriptionContext } from '../../hooks/useDescriptionContext';
+import { useIncrementalList } from '../../hooks/useIncrementalList';
 import { useAppSelector } from '../../hooks/useStore';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -29,6 +30,7 @@ export function FlaggedGroupCard({ group: { root, dependents } }: FlaggedGroupCa
   const confirmAction = useConfirmation();
   const context = useDescriptionContext(root.orgId);
   const isMember = useAppSelector(({ account }) => root.orgId in account.organizations);
+  const { visibleItems: visibleDependents, hasMore, showMore } = useIncrementalList(dependents);
   const entries = [root, ...dependents];
   const texts = entries.map((entry) => describeChange(entry, context).text).filter(Boolean);
 
@@ -52,9 +54,10 @@ export function FlaggedGroupCard({ group: { root, dependents } }: FlaggedGroupCa
           <Text variant="sectionLabel" color="textSecondary">
             {formatCount(dependents.length, 'change')} held with it
           </Text>
-          {dependents.map((entry) => (
+          {visibleDependents.map((entry) => (
             <EntryDetails key={entry.sequence} entry={entry} variant="full" />
           ))}
+          {hasMore && <Button label="Show more" variant="plain" size="small" onPress={showMore} />}
         </>
       )}
       <ButtonRow>

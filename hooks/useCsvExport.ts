@@ -4,14 +4,25 @@ import { useEffect, useRef } from 'react';
 import { showToast } from '../components/ui/Toast';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
+import { getErrorMessage } from '../domain/errorMessages';
+import { DownloadError } from '../services/sharing';
 import { useAsyncAction } from './useAsyncAction';
 import { useOrganization } from './useOrganization';
 
 export type ExportKind = 'customers' | 'jobs';
 
+function getExportErrorMessage(error: unknown, isConnected: boolean): string {
+  if (!(error instanceof DownloadError)) return 'This phone could not open its share sheet. Try again.';
+  if (error.status === 403) return getErrorMessage('MANAGER_REQUIRED');
+  if (error.status === 429) return getErrorMessage('RATE_LIMITED');
+  if (error.status !== null) return getErrorMessage('INTERNAL_ERROR');
+  if (!isConnected) return 'You are offline. Try again when your signal returns.';
+  return 'The download stopped. Check your signal and free space.';
+}
+
 export function useCsvExport(kind: ExportKind) {
   const { clock, sharing } = useServices();
-  const { credentials, http } = useSession();
+  const { credentials, http, store } = useSession();
   const orgId = useOrganization().id;
   const controllerRef = useRef<AbortController>(null);
 
@@ -29,12 +40,12 @@ export function useCsvExport(kind: ExportKind) {
         fileName: `${kind}-${format(clock.getTime(), 'yyyy-MM-dd')}.csv`,
         signal,
       });
-    } catch {
+    } catch (error) {
       if (signal.aborted) return;
       showToast({
         variant: 'error',
         message: 'The export did not finish',
-        detail: 'Check your signal and free space, then try again.',
+        detail: getExportErrorMessage(error, store.getState().connection.isConnected),
       });
     }
   });

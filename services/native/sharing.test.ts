@@ -52,3 +52,13 @@ test('a failed download shares nothing', async () => {
 
   expect(shareAsync).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['Unable to download a file: response has status 403', 403],
+  ['Unable to download a file: response has status: 503', 503],
+  ['The network connection was lost.', null],
+])('the native error "%s" has status %s', async (message, status) => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error(message));
+
+  await expect(sharing.shareCsvDownload(download)).rejects.toMatchObject({ status });
+});

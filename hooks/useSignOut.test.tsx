@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildCustomerCreate, buildWorkspace } from '../tests/support/builders';
+import { setNotices } from '../store/slices/outbox';
+import { buildCustomerCreate, buildNotice, buildWorkspace } from '../tests/support/builders';
 import { launchApp, pressButton } from '../tests/support/renderApp';
 
 async function launchWithUnsentChanges() {
@@ -46,6 +47,15 @@ test('Sync first warns again when the server is unreachable', async () => {
   await pressButton(/Sign out/);
 
   expect(listDialogTitles(app)).toEqual(['2 changes not sent yet', '2 changes still not sent']);
+});
+
+test('sign-out warns about the text of an overwrite notice', async () => {
+  const app = await launchApp();
+  await act(async () => app.getSession().store.dispatch(setNotices([buildNotice()])));
+
+  await pressButton(/Sign out/);
+
+  expect(listDialogTitles(app)).toEqual(['1 overwritten change to review']);
 });
 
 test('Discard and sign out deletes the stored changes', async () => {

@@ -1,27 +1,36 @@
-import { useState } from 'react';
-
 import { showToast } from '../components/ui/Toast';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession, useSessionManager } from '../contexts/SessionContext';
 import { countUnsentEntries } from '../domain/syncState';
 import { formatCount } from '../domain/text';
 import type { DialogRequest } from '../services/types';
+import type { RootState } from '../store/createStore';
+import { useAsyncAction } from './useAsyncAction';
 
-function buildSignOutDialog(unsentCount: number, hasTriedSync: boolean): DialogRequest<'sync' | 'signOut'> {
-  if (unsentCount === 0) {
+function buildSignOutDialog(
+  { entries, notices }: RootState['outbox'],
+  hasTriedSync: boolean,
+): DialogRequest<'sync' | 'signOut'> {
+  const unsentCount = countUnsentEntries(entries);
+  const discardButton = { label: 'Discard and sign out', value: 'signOut', isDestructive: true } as const;
+  if (unsentCount > 0) {
     return {
-      title: 'Sign out?',
-      message: 'Everything you saved has been sent. You will need a connection to sign in again.',
-      buttons: [{ label: 'Sign out', value: 'signOut', isDestructive: true }],
+      title: `${formatCount(unsentCount, 'change')} ${hasTriedSync ? 'still not sent' : 'not sent yet'}`,
+      message: `Signing out deletes unsent work from this phone. ${hasTriedSync ? 'Sync status shows what is holding it up.' : 'Sync first to keep it.'}`,
+      buttons: [discardButton, { label: 'Sync first', value: 'sync' }],
+    };
+  }
+  if (notices.length > 0) {
+    return {
+      title: `${formatCount(notices.length, 'overwritten change')} to review`,
+      message: 'Signing out deletes your version from this phone. Open Sync status to keep it.',
+      buttons: [discardButton],
     };
   }
   return {
-    title: `${formatCount(unsentCount, 'change')} ${hasTriedSync ? 'still not sent' : 'not sent yet'}`,
-    message: 'Signing out deletes unsent work from this phone. Sync first to keep it.',
-    buttons: [
-      { label: 'Discard and sign out', value: 'signOut', isDestructive: true },
-      { label: 'Sync first', value: 'sync' },
-    ],
+    title: 'Sign out?',
+    message: 'Everything you saved has been sent. You will need a connection to sign in again.',
+    buttons: [{ label: 'Sign out', value: 'signOut', isDestructive: true }],
   };
 }
 
@@ -30,26 +39,21 @@ export function useSignOut() {
   const { dialogs } = useServices();
   const sessionManager = useSessionManager();
   const { store, sync } = useSession();
-  const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmSignOut({ hasTriedSync }: { hasTriedSync: boolean }): Promise<boolean> {
-    const unsentCount = countUnsentEntries(store.getState().outbox.entries);
-    const choice = await dialogs.showDialog(buildSignOutDialog(unsentCount, hasTriedSync));
+    const choice = await dialogs.showDialog(buildSignOutDialog(store.getState().outbox, hasTriedSync));
     if (choice !== 'sync') return choice === 'signOut';
     await sync.syncNow();
     return confirmSignOut({ hasTriedSync: true });
   }
 
-  async function signOut(): Promise<void> {
-    if (isSigningOut) return;
-    setIsSigningOut(true);
+  const [signOut, isSigningOut] = useAsyncAction(async () => {
     try {
       if (await confirmSignOut({ hasTriedSync: false })) await sessionManager.signOut();
     } catch {
       showToast({ variant: 'error', message: 'Signing out did not finish. Try again.' });
     }
-    setIsSigningOut(false);
-  }
+  });
 
   return { signOut, isSigningOut };
 }

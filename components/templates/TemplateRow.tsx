@@ -6,8 +6,7 @@ import { ListRow } from '../ui/ListRow';
 
 interface TemplateRowProps {
   template: Template;
-  /** Omitted for a user who cannot edit templates. */
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function TemplateRow({ template, onPress }: TemplateRowProps) {
@@ -20,7 +19,7 @@ export function TemplateRow({ template, onPress }: TemplateRowProps) {
       trailing={
         <>
           <PendingIcon entityId={template.id} />
-          {onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
         </>
       }
       onPress={onPress}

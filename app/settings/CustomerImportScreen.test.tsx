@@ -13,6 +13,7 @@ const report = {
   columns: ['Client', 'Mobile', 'Lat', 'Lng'].map((header, index) => ({ index, header, sample: 'sample' })),
   mapping: { name: [0], phone: [], email: [], address: [], lat: [2], lng: [3] },
   preview: [{ rowNumber: 2, name: 'Zoë Marchetti', phone: '', email: null, address: '' }],
+  encodingSamples: [],
   rowCount: 3,
   newCount: 1,
   duplicateCount: 1,
@@ -37,6 +38,19 @@ test('the review lists the preview, duplicates, problem rows and omitted values'
   for (const text of ['Zoë Marchetti', 'Dan Rourke', 'Email is not valid', '555 0199']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test('the review shows accented words and explains how to save as UTF-8', async () => {
+  await chooseFile({ response: { ...report, encodingSamples: ['£ukasz', 'Wójcik'] } });
+
+  expect(screen.getByText('£ukasz, Wójcik')).toBeOnTheScreen();
+  expect(screen.getByText(/CSV UTF-8/)).toBeOnTheScreen();
+});
+
+test('the review of an ASCII file has no accent check', async () => {
+  await chooseFile();
+
+  expect(screen.queryByText('Check the accents')).not.toBeOnTheScreen();
 });
 
 test('only the confirmed request is not a dry run', async () => {

@@ -6,6 +6,7 @@ import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
+import { EncodingCheck } from './EncodingCheck';
 import { ImportCounts } from './ImportCounts';
 import { MappingGroup } from './MappingGroup';
 import { ReportSection } from './ReportSection';
@@ -44,6 +45,7 @@ export function ImportReview({ fileName, report, disabled, onChangeFile, onChang
       ) : (
         <Banner variant="warning" message={getErrorMessage('IMPORT_NAME_COLUMN_MISSING')} />
       )}
+      <EncodingCheck samples={report.encodingSamples} />
       <SectionLabel title="Columns" />
       <MappingGroup columns={report.columns} mapping={report.mapping} disabled={disabled} onChange={onChangeMapping} />
       <ReportSection

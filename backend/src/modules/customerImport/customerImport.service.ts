@@ -18,6 +18,7 @@ import {
   MAX_LISTED_ROWS,
   MAX_PREVIEW_ROWS,
 } from './customerImport.validation.js';
+import { listEncodingSamples } from './encodingSamples.js';
 import { parseCustomerRow, type ParsedRow } from './parseCustomerRow.js';
 import { type ImportPlan, planImport } from './planImport.js';
 import { readSheet, type Sheet } from './readSheet.js';
@@ -96,6 +97,7 @@ export async function importCustomers(
       .filter((row) => 'fields' in row)
       .slice(0, MAX_PREVIEW_ROWS)
       .map(({ rowNumber, fields }) => ({ rowNumber, ...fields })),
+    encodingSamples: listEncodingSamples(newCustomers),
     rowCount: rows.length,
     newCount: newCustomers.length,
     duplicateCount: duplicates.length,

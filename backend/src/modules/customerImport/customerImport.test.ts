@@ -42,6 +42,14 @@ describe('import', () => {
     ]);
   });
 
+  test('the report has an encoding sample from a row after the preview', async () => {
+    const { importFile } = await createImportFixture();
+
+    const { body } = await importFile(`Name\n${'Ida Berg\n'.repeat(50)}Łukasz Nowak\n`, { dryRun: true });
+
+    expect(body.encodingSamples).toEqual(['Łukasz']);
+  });
+
   test('importing a file twice adds nothing', async () => {
     const { importFile } = await createImportFixture();
     await importFile(CSV);

@@ -4,6 +4,7 @@ import { customerFieldsSchema } from '../customers/customers.validation.js';
 
 export const MAX_PREVIEW_ROWS = 10;
 export const MAX_LISTED_ROWS = 100;
+export const MAX_ENCODING_SAMPLES = 6;
 const MAX_COLUMNS_PER_FIELD = 20;
 
 const columnIndexesSchema = z.array(z.int().min(0)).max(MAX_COLUMNS_PER_FIELD).default([]);
@@ -81,6 +82,11 @@ export const importReportSchema = z
     preview: z
       .array(z.object({ rowNumber: rowNumberSchema, ...customerFieldsSchema.shape }))
       .describe(`The first ${MAX_PREVIEW_ROWS} rows without a problem.`),
+    encodingSamples: z
+      .array(z.string())
+      .describe(
+        `Up to ${MAX_ENCODING_SAMPLES} non-ASCII words of new customers. If they are garbled, save the file as UTF-8.`,
+      ),
     rowCount: z.int().describe('Equals newCount + duplicateCount + problemCount.'),
     newCount: z.int().describe('Customers added, or that a dry run would add.'),
     duplicateCount: z.int(),

@@ -1,5 +1,3 @@
-import { isAscii } from 'node:buffer';
-
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
@@ -13,9 +11,8 @@ export interface SheetRow {
   cells: string[];
 }
 
-/** Windows-1250 is absent: in a short list of names it cannot be told from Windows-1252. */
+/** Windows-1250 and Mac Roman are absent: in a short list of names they cannot be told from Windows-1252. */
 const ENCODINGS = ['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'cp1251', 'cp932'];
-const ENCODING_SAMPLE_BYTES = 1024 * 1024;
 /** Above every field's limit, so a truncated value is still reported as too long. */
 const MAX_CELL_LENGTH = 2000;
 /** The parser holds a whole row in memory, at many times its size in the file. */
@@ -29,17 +26,10 @@ export function createFileLimitError(limitName: 'MAX_IMPORT_ROWS' | 'MAX_IMPORT_
   return new ApiError('LIMIT_EXCEEDED', `file has more ${field} than ${limitName} ${limit}`, { field, limit });
 }
 
-/** Returns `file` from at most half a sample before its first non-ASCII byte, since ASCII identifies no encoding. */
-function skipLeadingAscii(file: Buffer): Buffer {
-  const blockSize = ENCODING_SAMPLE_BYTES / 2;
-  const isBlockSkippable = file.length > ENCODING_SAMPLE_BYTES && isAscii(file.subarray(0, blockSize));
-  return isBlockSkippable ? skipLeadingAscii(file.subarray(blockSize)) : file;
-}
-
 function decodeText(file: Buffer): string {
-  const { encoding, mimeType } = chardet.detect(skipLeadingAscii(file), {
+  const { encoding, mimeType } = chardet.detect(file, {
     includeEncodings: ENCODINGS,
-    maxBytes: ENCODING_SAMPLE_BYTES,
+    maxBytes: LIMITS.MAX_IMPORT_BYTES,
   });
   if (encoding) return iconv.decode(file, encoding);
   const code = mimeType?.includes('spreadsheet') ? 'IMPORT_FILE_IS_WORKBOOK' : 'IMPORT_FILE_NOT_TEXT';

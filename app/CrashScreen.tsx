@@ -8,7 +8,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <ScrollScreen header={<ScreenHeader title="Spokeday" />}>
       <ErrorState
-        icon="build-outline"
+        icon="build"
         title="This screen stopped working"
         message="Everything you saved is safe on this phone, and keeps syncing."
         onRetry={resetErrorBoundary}

@@ -89,7 +89,7 @@ export function OrganizationPickerScreen({ navigation }: StackScreenProps<'Organ
       {!hasOrganizations && status === 'loading' && <SkeletonList label="Loading organizations" variant="rows" />}
       {!hasOrganizations && status !== 'loading' && (
         <EmptyState
-          icon="storefront-outline"
+          icon="storefront"
           title="Welcome to Spokeday"
           message="Set up your workshop, or join one with a code from its manager."
         >

@@ -22,7 +22,7 @@ export function UnreadableSessionScreen() {
   return (
     <ScrollScreen header={<ScreenHeader title="Spokeday" />}>
       <ErrorState
-        icon="lock-closed-outline"
+        icon="lock-closed"
         title="Your work could not be opened"
         message="Nothing has been deleted. Try again, and restart the phone if this keeps happening."
         onRetry={() => sessionManager.restoreSession()}

@@ -25,7 +25,7 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
     return (
       <ScrollScreen header={<ScreenHeader title="Customer" onBack={navigation.goBack} />}>
         <EmptyState icon="person-remove" title="This customer was deleted" message="They are no longer in your list.">
-          <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+          <Button label="Go back" onPress={() => navigation.goBack()} />
         </EmptyState>
       </ScrollScreen>
     );

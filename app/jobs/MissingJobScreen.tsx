@@ -22,7 +22,7 @@ export function MissingJobScreen({ jobId, children }: MissingJobScreenProps) {
     <ScrollScreen header={<ScreenHeader title="Job" onBack={navigation.goBack} />}>
       {children}
       <EmptyState
-        icon={isDeleted ? 'trash-outline' : 'help'}
+        icon={isDeleted ? 'trash' : 'help'}
         title={isDeleted ? 'This job was deleted' : 'This job is no longer on this phone'}
         message="Any of your changes to it that were not sent are kept in Sync status."
       >

@@ -60,7 +60,7 @@ export function ReportEditorScreen({ navigation, route }: StackScreenProps<'Repo
         canSave ? (
           <Button label="Save report" isLoading={isSaving} onPress={submitForm} />
         ) : (
-          <CopyButton label="Copy report" text={report} />
+          <CopyButton label="Copy report" variant="primary" text={report} />
         )
       }
     >

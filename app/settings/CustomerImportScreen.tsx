@@ -52,7 +52,7 @@ export function CustomerImportScreen({ navigation }: StackScreenProps<'CustomerI
         <>
           {state.errorMessage !== undefined && <Banner variant="error" message={state.errorMessage} />}
           <EmptyState
-            icon="people-outline"
+            icon="people"
             title="Bring your customers"
             message="Choose a CSV file from a spreadsheet, your contacts or another shop system. You see a preview before anything is added."
           />

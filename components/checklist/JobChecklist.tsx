@@ -68,7 +68,7 @@ export function JobChecklist({ job, isEditing, newItemCard, onRename }: JobCheck
       footer={footer}
       emptyState={
         <EmptyState
-          icon="checkbox-outline"
+          icon="checkbox"
           title="No service items yet"
           message={
             isManager

@@ -44,7 +44,7 @@ export function PeriodSheet({ selectedPeriod, onSelect, onClose }: PeriodSheetPr
           />
         ))}
       </View>
-      <SectionLabel title="Custom range" />
+      <SectionLabel title="Custom range" style={styles.sectionLabel} />
       <DateTimeField
         label="First day"
         mode="date"
@@ -70,5 +70,6 @@ export function PeriodSheet({ selectedPeriod, onSelect, onClose }: PeriodSheetPr
 }
 
 const styles = StyleSheet.create({
+  sectionLabel: { paddingHorizontal: 0 },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.xs },
 });

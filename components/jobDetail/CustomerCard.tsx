@@ -37,7 +37,7 @@ function ContactRow({ jobId, customer }: { jobId: string; customer: Customer }) 
           {phone || 'No phone number'}
         </Text>
         {email ? (
-          <Text variant="detail" color="textSecondary">
+          <Text variant="detail" color="textSecondary" numberOfLines={1}>
             {email}
           </Text>
         ) : null}

@@ -33,7 +33,7 @@ describe('the gallery', () => {
   test('offers to add the first photo', async () => {
     await openGallery();
 
-    expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+    expect(screen.getByText('No photos yet.')).toBeOnTheScreen();
   });
 
   test('requests a thumbnail with the bearer token, and caches it by media id', async () => {
@@ -163,7 +163,7 @@ describe('the viewer', () => {
 
     await pressButton('Discard photo');
 
-    expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+    expect(screen.getByText('No photos yet.')).toBeOnTheScreen();
     expect(app.services.photoFiles.files.size).toBe(0);
   });
 

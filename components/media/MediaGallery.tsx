@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { listNewestFirst } from '../../domain/photos';
 import { formatCount } from '../../domain/text';
 import type { Job } from '../../domain/types';
+import { SectionText } from '../jobDetail/SectionText';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
 import { SectionLabel } from '../ui/SectionLabel';
-import { Text } from '../ui/Text';
 import { spacing } from '../ui/theme';
 import { MediaTile } from './MediaTile';
 
@@ -26,17 +25,9 @@ export function MediaGallery({ job }: MediaGalleryProps) {
   return (
     <>
       <SectionLabel title="Photos" detail={photoCount > 0 ? formatCount(photoCount, 'photo') : undefined} />
-      <Card isPadded={false} style={styles.card}>
+      <ListGroup>
         {photoCount === 0 ? (
-          <View style={styles.empty}>
-            <IconTile icon="images" size={44} />
-            <View style={styles.emptyLabels}>
-              <Text weight="semibold">No photos yet</Text>
-              <Text variant="detail" color="textSecondary">
-                Record the bike before and after the work.
-              </Text>
-            </View>
-          </View>
+          <SectionText emptyMessage="No photos yet." />
         ) : (
           <View style={styles.grid}>
             {listNewestFirst(job.media)
@@ -66,16 +57,13 @@ export function MediaGallery({ job }: MediaGalleryProps) {
             />
           )}
         </View>
-      </Card>
+      </ListGroup>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm, paddingBottom: spacing.xs },
-  empty: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
-  emptyLabels: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.sm },
   actions: { flexDirection: 'row' },
   action: { flex: 1 },
 });

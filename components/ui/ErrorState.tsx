@@ -10,7 +10,7 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-export function ErrorState({ title, message, icon = 'cloud-offline-outline', isRetrying, onRetry }: ErrorStateProps) {
+export function ErrorState({ title, message, icon = 'cloud-offline', isRetrying, onRetry }: ErrorStateProps) {
   return (
     <EmptyState icon={icon} title={title} message={message}>
       <Button label="Try again" icon="refresh" isLoading={isRetrying} onPress={() => onRetry()} />

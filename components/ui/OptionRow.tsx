@@ -48,6 +48,7 @@ export function OptionRow({
         ) : null}
       </View>
       {isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
+      {isSelected === false && <Icon name="ellipse-outline" size={24} color="inputBorder" />}
     </Pressable>
   );
 }

@@ -8,7 +8,7 @@ import { getLocalTime } from '../../dev/seed/localTime';
 import { expect, test } from '../support/browser/fixtures';
 import type { Workshop } from '../support/workshop';
 
-const getRows = (page: Page) => page.getByRole('button', { name: /#\d+ · / });
+const getRows = (page: Page) => page.getByRole('button', { name: /#\d+ (Delivered|Cancelled)/ });
 
 async function fillDeviceCache(workshop: Workshop) {
   const customerId = await workshop.createCustomer({ name: 'City Bike Hire' });

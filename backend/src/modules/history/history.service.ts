@@ -6,7 +6,7 @@ import { listJobsById } from '../jobs/jobs.queries.js';
 import { jobs } from '../jobs/jobs.tables.js';
 import { formatHistoryCursor, type HistoryPage, type HistoryQuery, UNASSIGNED } from './history.validation.js';
 
-const RECENT_SCAN_JOB_COUNT = 1000;
+const RECENT_SCAN_JOB_COUNT = 400;
 const NEWEST_FIRST = sql`ORDER BY completed_at DESC, id DESC`;
 
 function matchMechanics(mechanicIds: string[]): SQL | undefined {
@@ -55,14 +55,15 @@ async function searchJobIds(database: Queryable, filter: SQL | undefined, search
   const recentIds = await selectJobIds(database, recentMatches, limit);
   if (recentIds.length === limit) return recentIds;
 
+  // With the array, PostgreSQL looks up each match. With a join, it reads all of the organization's jobs.
   const allMatches = sql`
-    SELECT id, completed_at FROM jobs WHERE ${filter} AND search_text LIKE ${pattern}
-    UNION
-    SELECT jobs.id, completed_at FROM jobs JOIN customers ON customers.id = customer_id
-    WHERE ${filter} AND customers.search_text LIKE ${pattern}
-    UNION
-    SELECT jobs.id, completed_at FROM jobs JOIN notes ON job_id = jobs.id
-    WHERE ${filter} AND notes.search_text LIKE ${pattern}
+    SELECT id FROM jobs WHERE ${filter} AND id = ANY(ARRAY(
+      SELECT id FROM jobs WHERE search_text LIKE ${pattern}
+      UNION ALL
+      SELECT jobs.id FROM jobs JOIN customers ON customers.id = customer_id WHERE customers.search_text LIKE ${pattern}
+      UNION ALL
+      SELECT job_id FROM notes WHERE search_text LIKE ${pattern}
+    ))
   `;
   return selectJobIds(database, allMatches, limit);
 }

@@ -37,7 +37,8 @@ export function createApp(context: AppContext): Express {
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
-  app.use(createRequestLogger(logger));
+  // Winston formats an entry before it compares the levels.
+  if (logger.isLevelEnabled('http')) app.use(createRequestLogger(logger));
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
   app.use(cors({ origin: getAllowedOrigins(config.AUTH_REDIRECT_URIS), maxAge: PREFLIGHT_CACHE_SECONDS }));
   app.use(compression(COMPRESSION_OPTIONS));

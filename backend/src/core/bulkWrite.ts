@@ -1,4 +1,4 @@
-import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
@@ -15,7 +15,8 @@ export interface RowDiff {
 }
 
 /** Unlike `inArray`, binds all ids as one parameter, so the 65,535-parameter limit does not apply. */
-export const matchAnyId = (column: SQLWrapper, ids: string[]): SQL => sql`${column} = ANY(${sql.param(ids)}::uuid[])`;
+export const matchAnyId = (column: SQLWrapper, ids: string[] | Placeholder): SQL =>
+  sql`${column} = ANY(${sql.param(ids)}::uuid[])`;
 
 function listColumns(table: PgTable, [firstRow]: RowValues[]) {
   return Object.entries(getTableColumns(table))

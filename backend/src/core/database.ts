@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import { sql } from 'drizzle-orm';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
@@ -32,13 +32,22 @@ export function getClientConfig(databaseUrl: string): pg.ClientConfig {
   };
 }
 
+function getOrCreate<Key extends object, Value>(values: WeakMap<Key, Value>, key: Key, createValue: () => Value) {
+  const value = values.get(key) ?? createValue();
+  values.set(key, value);
+  return value;
+}
+
 /** Drizzle's own `transaction` never releases a connection on which BEGIN fails, so outages would exhaust the pool. */
 function createDatabase(pool: pg.Pool): Database {
   const database = drizzle(pool, DRIZZLE_OPTIONS);
+  // One Drizzle session per connection, so that prepared queries outlive a transaction.
+  const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
   database.transaction = async (runQueries, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client, DRIZZLE_OPTIONS).transaction(runQueries, config);
+      const connection = getOrCreate(connections, client, () => drizzle(client, DRIZZLE_OPTIONS));
+      return await connection.transaction(runQueries, config);
     } finally {
       client.release();
     }
@@ -62,14 +71,16 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
   return createDatabase(pool);
 }
 
-/** Returns a getter that builds the query once per database, for queries on which building costs more than running. */
+/** True when no pooled connection became free within CONNECTION_TIMEOUT_MS. pg-pool gives that error no code. */
+export function isPoolTimeout(error: unknown): boolean {
+  if (error instanceof DrizzleQueryError) return isPoolTimeout(error.cause);
+  return error instanceof Error && error.message === 'timeout exceeded when trying to connect';
+}
+
+/** Returns a getter that builds the query once per Drizzle session, for queries that cost more to build than to run. */
 export function definePreparedQuery<Query>(prepareQuery: (database: Queryable) => Query) {
-  const queries = new WeakMap<Queryable, Query>();
-  return (database: Queryable): Query => {
-    const query = queries.get(database) ?? prepareQuery(database);
-    queries.set(database, query);
-    return query;
-  };
+  const queries = new WeakMap<object, Query>();
+  return (database: Queryable): Query => getOrCreate(queries, database._.session, () => prepareQuery(database));
 }
 
 /** Runs `runQueries` in a read-only transaction in which every query sees the same committed state. */

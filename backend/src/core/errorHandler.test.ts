@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
 import { createUser } from '../../tests/support/actors.js';
@@ -65,4 +66,19 @@ test('an unexpected error gets 500 without its details', async () => {
   const { body } = await api.post('/orgs').send({ name: 'Lakeside Cycles' }).expect(500);
 
   expect(body).toEqual({ code: 'INTERNAL_ERROR', message: 'internal server error' });
+});
+
+test('a pool timeout gets 503 DATABASE_UNAVAILABLE', async () => {
+  const pool = new pg.Pool({ connectionString: server.context.config.DATABASE_URL, max: 1 });
+  const client = await pool.connect();
+  pool.options.connectionTimeoutMillis = 1;
+  const timeoutError = await pool.connect().catch((error) => error);
+  client.release();
+  await pool.end();
+  vi.spyOn(server.context.logger, 'error').mockReturnThis();
+  vi.spyOn(server.context.database.$client, 'query').mockRejectedValueOnce(timeoutError);
+
+  const { body } = await api.get('/me').expect(503);
+
+  expect(body.code).toBe('DATABASE_UNAVAILABLE');
 });

@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
 
+import { isPoolTimeout } from './database.js';
 import { ApiError } from './errors.js';
 import { describeError, type Logger } from './logger.js';
 
@@ -13,6 +14,7 @@ const clientErrorSchema = z.object({
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (isPoolTimeout(error)) return new ApiError('DATABASE_UNAVAILABLE', 'no database connection is free');
   const clientError = clientErrorSchema.safeParse(error).data;
   if (!clientError) return new ApiError('INTERNAL_ERROR', 'internal server error');
 
@@ -25,7 +27,7 @@ function toApiError(error: unknown): ApiError {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const apiError = toApiError(error);
-    if (apiError.code === 'INTERNAL_ERROR') {
+    if (apiError.code === 'INTERNAL_ERROR' || isPoolTimeout(error)) {
       logger.error('request failed', { method: request.method, path: request.path, error: describeError(error) });
     }
     if (response.headersSent) response.destroy();

@@ -2,7 +2,8 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 
-import type { Queryable } from '../../core/database.js';
+import { defineBatchedRead } from '../../core/batchedRead.js';
+import { definePreparedQuery, type Queryable } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
 import { tokens } from './auth.tables.js';
 
@@ -25,16 +26,28 @@ export async function createSessionToken(database: Queryable, userId: string): P
   return token;
 }
 
+const getUnexpiredTokensQuery = definePreparedQuery((database) => {
+  const { id, userId, orgId, tokenHash, lastUsedAt, expiresAt } = tokens;
+  return database
+    .select({ id, userId, orgId, tokenHash, lastUsedAt, expiresAt })
+    .from(tokens)
+    .where(
+      and(sql`${tokenHash} = ANY(${sql.placeholder('tokenHashes')})`, or(isNull(expiresAt), gt(expiresAt, sql`now()`))),
+    )
+    .prepare('unexpired_tokens');
+});
+
+const findUnexpiredToken = defineBatchedRead(async (database, tokenHashes: readonly string[]) => {
+  const rows = await getUnexpiredTokensQuery(database).execute({ tokenHashes });
+  return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+});
+
 /** Resolves the Authorization header to its caller, and extends a session's sliding expiry. */
 export async function authenticateRequest(database: Queryable, authorization = ''): Promise<Caller> {
   const secret = /^Bearer (\S+)$/i.exec(authorization)?.[1];
   if (!secret) throw new ApiError('UNAUTHENTICATED', 'Authorization header has no bearer token');
 
-  const isUnexpired = or(isNull(tokens.expiresAt), gt(tokens.expiresAt, sql`now()`));
-  const [token] = await database
-    .select()
-    .from(tokens)
-    .where(and(eq(tokens.tokenHash, hashSecret(secret)), isUnexpired));
+  const token = await findUnexpiredToken(database, hashSecret(secret));
   if (!token) throw new ApiError('UNAUTHENTICATED', 'bearer token is unknown, expired or revoked');
 
   if (!token.lastUsedAt || Date.now() - token.lastUsedAt.getTime() > USAGE_UPDATE_INTERVAL_MS) {

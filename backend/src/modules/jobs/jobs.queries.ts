@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../core/bulkWrite.js';
-import type { Queryable } from '../../core/database.js';
+import { definePreparedQuery, type Queryable } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
 import { jobs } from './jobs.tables.js';
 import type { Job } from './jobs.validation.js';
@@ -36,16 +36,23 @@ const JOB_COLUMNS = sql.raw(`
   ${selectChildren('status_events', 'position', STATUS_EVENT_COLUMNS)} AS "statusEvents"
 `);
 
+const JOBS_BY_ID = sql`
+  SELECT ${JOB_COLUMNS} FROM jobs
+  WHERE org_id = ${sql.placeholder('orgId')} AND ${matchAnyId(jobs.id, sql.placeholder('jobIds'))}
+  ORDER BY completed_at DESC, id DESC
+`;
+
+const getJobsQuery = definePreparedQuery((database) =>
+  database
+    .select({ json: sql<string>`row_to_json(job)::text` })
+    .from(sql`(${JOBS_BY_ID}) job`)
+    .prepare('serialized_jobs'),
+);
+
 /** Returns the JSON text of each `Job`: open jobs first, then the most recently finished. */
 export async function listSerializedJobs(database: Queryable, orgId: string, jobIds: string[]): Promise<string[]> {
   if (jobIds.length === 0) return [];
-  const { rows } = await database.execute<{ json: string }>(sql`
-    SELECT row_to_json(job)::text AS json FROM (
-      SELECT ${JOB_COLUMNS} FROM jobs
-      WHERE org_id = ${orgId} AND ${matchAnyId(jobs.id, jobIds)}
-      ORDER BY completed_at DESC, id DESC
-    ) job
-  `);
+  const rows = await getJobsQuery(database).execute({ orgId, jobIds });
   return rows.map((row) => row.json);
 }
 

@@ -1,6 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
-import type { Database, Queryable } from '../../core/database.js';
+import { type Database, definePreparedQuery, type Queryable } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
 import type { Role } from '../../core/rules.js';
 import type { Caller } from '../auth/tokens.service.js';
@@ -35,12 +35,18 @@ export function requireAccess<Membership>(
   return membership;
 }
 
+const getRoleQuery = definePreparedQuery((database) => {
+  const { orgId, userId, role, active } = memberships;
+  return database
+    .select({ role })
+    .from(memberships)
+    .where(and(eq(orgId, sql.placeholder('orgId')), eq(userId, sql.placeholder('userId')), eq(active, true)))
+    .prepare('member_role');
+});
+
 export async function requireMember(database: Queryable, caller: Caller, orgId: string): Promise<Actor> {
   const { userId } = caller;
-  const [membership] = await database
-    .select({ role: memberships.role })
-    .from(memberships)
-    .where(and(eq(memberships.orgId, orgId), eq(memberships.userId, userId), eq(memberships.active, true)));
+  const [membership] = await getRoleQuery(database).execute({ orgId, userId });
   return { orgId, userId, role: requireAccess(caller, orgId, membership).role };
 }
 
@@ -48,13 +54,18 @@ export function requireManager({ role }: Actor): void {
   if (role !== 'manager') throw new ApiError('MANAGER_REQUIRED', `role is ${role}, expected manager`);
 }
 
-/** This one lock orders the change log, numbers jobs and protects the last manager. */
-export async function lockOrganization(transaction: Queryable, orgId: string): Promise<void> {
-  await transaction
+const getLockQuery = definePreparedQuery((database) =>
+  database
     .select({ id: organizations.id })
     .from(organizations)
-    .where(eq(organizations.id, orgId))
-    .for('no key update');
+    .where(eq(organizations.id, sql.placeholder('orgId')))
+    .for('no key update')
+    .prepare('organization_lock'),
+);
+
+/** This one lock orders the change log, numbers jobs and protects the last manager. */
+export async function lockOrganization(transaction: Queryable, orgId: string): Promise<void> {
+  await getLockQuery(transaction).execute({ orgId });
 }
 
 /** Runs `applyWrite` in one transaction: lock, check membership, write, append to the change log. */

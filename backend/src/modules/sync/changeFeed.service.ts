@@ -1,7 +1,7 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { type Database, type Queryable, readConsistently } from '../../core/database.js';
+import { type Database, definePreparedQuery, type Queryable, readConsistently } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
 import { LIMITS } from '../../core/rules.js';
 import { idSchema } from '../../core/validation.js';
@@ -25,25 +25,35 @@ const pendingDeltas = new Map<string, Promise<ChangeFeed>>();
 
 const sinceChange = alias(changeLog, 'since_change');
 
+const getDeltaRangeQuery = definePreparedQuery((database) =>
+  database
+    .select({ sinceSequence: sinceChange.sequence, organization: organizations, cursor: changeLog.cursor })
+    .from(sinceChange)
+    .innerJoin(organizations, eq(organizations.id, sinceChange.orgId))
+    .innerJoin(changeLog, IS_NEWEST_CHANGE)
+    .where(and(eq(sinceChange.orgId, sql.placeholder('orgId')), eq(sinceChange.cursor, sql.placeholder('since'))))
+    .prepare('delta_range'),
+);
+
+const getChangesQuery = definePreparedQuery((database) =>
+  database
+    .selectDistinct({ entityType: changeLog.entityType, entityId: changeLog.entityId })
+    .from(changeLog)
+    .where(and(eq(changeLog.orgId, sql.placeholder('orgId')), gt(changeLog.sequence, sql.placeholder('sinceSequence'))))
+    .prepare('changed_entities'),
+);
+
 /** Returns the sequence of `since`, and the organization with its newest cursor. */
 async function readDeltaRange(transaction: Queryable, orgId: string, since: string) {
   if (idSchema.safeParse(since).success) {
-    const [range] = await transaction
-      .select({ sinceSequence: sinceChange.sequence, organization: organizations, cursor: changeLog.cursor })
-      .from(sinceChange)
-      .innerJoin(organizations, eq(organizations.id, sinceChange.orgId))
-      .innerJoin(changeLog, IS_NEWEST_CHANGE)
-      .where(and(eq(sinceChange.orgId, orgId), eq(sinceChange.cursor, since)));
+    const [range] = await getDeltaRangeQuery(transaction).execute({ orgId, since });
     if (range) return { ...range, organization: toOrganization(range.organization) };
   }
   throw new ApiError('CURSOR_EXPIRED', 'since is malformed, unknown or pruned', { field: 'since' });
 }
 
 async function listChangedIds(transaction: Queryable, orgId: string, sinceSequence: number) {
-  const changes = await transaction
-    .selectDistinct({ entityType: changeLog.entityType, entityId: changeLog.entityId })
-    .from(changeLog)
-    .where(and(eq(changeLog.orgId, orgId), gt(changeLog.sequence, sinceSequence)));
+  const changes = await getChangesQuery(transaction).execute({ orgId, sinceSequence });
   const idsByType: Record<EntityChange['entityType'], string[]> = {
     organization: [],
     member: [],

@@ -1,5 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
+import { defineBatchedRead } from '../../core/batchedRead.js';
+import { matchAnyId } from '../../core/bulkWrite.js';
 import { definePreparedQuery, type Queryable } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
 import { tokens } from '../auth/auth.tables.js';
@@ -15,30 +17,47 @@ export const IS_NEWEST_CHANGE = and(
   eq(changeLog.sequence, organizations.changeSequence),
 );
 
-const getPositionQuery = definePreparedQuery((database) =>
+const ACTIVE_USER_IDS = sql<string[]>`to_json(ARRAY(
+  SELECT user_id FROM ${memberships}
+  WHERE org_id = ${organizations.id} AND active AND ${matchAnyId(memberships.userId, sql.placeholder('userIds'))}
+))`;
+
+const UNREVOKED_TOKEN_IDS = sql<string[]>`to_json(ARRAY(
+  SELECT id FROM ${tokens} WHERE ${matchAnyId(tokens.id, sql.placeholder('tokenIds'))}
+))`;
+
+const getPositionsQuery = definePreparedQuery((database) =>
   database
-    .select({ organization: organizations, cursor: changeLog.cursor, tokenId: tokens.id })
-    .from(memberships)
-    .innerJoin(organizations, eq(organizations.id, memberships.orgId))
+    .select({
+      organization: organizations,
+      cursor: changeLog.cursor,
+      activeUserIds: ACTIVE_USER_IDS,
+      unrevokedTokenIds: UNREVOKED_TOKEN_IDS,
+    })
+    .from(organizations)
     .innerJoin(changeLog, IS_NEWEST_CHANGE)
-    .leftJoin(tokens, eq(tokens.id, sql.placeholder('tokenId')))
-    .where(
-      and(
-        eq(memberships.orgId, sql.placeholder('orgId')),
-        eq(memberships.userId, sql.placeholder('userId')),
-        eq(memberships.active, true),
-      ),
-    )
-    .prepare('feed_position'),
+    .where(matchAnyId(organizations.id, sql.placeholder('orgIds')))
+    .prepare('feed_positions'),
 );
+
+const findPosition = defineBatchedRead(async (database, keys: readonly { caller: Caller; orgId: string }[]) => {
+  const rows = await getPositionsQuery(database).execute({
+    orgIds: keys.map(({ orgId }) => orgId),
+    userIds: keys.map(({ caller }) => caller.userId),
+    tokenIds: keys.map(({ caller }) => caller.tokenId),
+  });
+  return keys.map(({ caller, orgId }) =>
+    rows.find((row) => row.organization.id === orgId && row.activeUserIds.includes(caller.userId)),
+  );
+});
 
 /**
  * Returns the organization and its newest cursor. Every long poll runs this before and after its wait, so the same
  * query checks that the caller is still a member and that their token is not revoked.
  */
 export async function readFeedPosition(database: Queryable, caller: Caller, orgId: string) {
-  const [row] = await getPositionQuery(database).execute({ ...caller, orgId });
-  const { organization, cursor, tokenId } = requireAccess(caller, orgId, row);
-  if (!tokenId) throw new ApiError('UNAUTHENTICATED', 'bearer token is revoked');
+  const position = await findPosition(database, { caller, orgId });
+  const { organization, cursor, unrevokedTokenIds } = requireAccess(caller, orgId, position);
+  if (!unrevokedTokenIds.includes(caller.tokenId)) throw new ApiError('UNAUTHENTICATED', 'bearer token is revoked');
   return { cursor, organization: toOrganization(organization) };
 }

@@ -3,6 +3,7 @@ import assert from 'node:assert';
 import { and, count, eq, not, sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../core/bulkWrite.js';
+import { definePreparedQuery } from '../../core/database.js';
 import { listCustomers } from '../customers/customers.queries.js';
 import { customers } from '../customers/customers.tables.js';
 import { listJobsById } from '../jobs/jobs.queries.js';
@@ -45,12 +46,19 @@ function listNewIds({ id, op, payload }: Operation): string[] {
 }
 
 /** Checks every entity table for every id, because `deletedIds` in the change feed does not name entity types. */
+const getUsedIdsQuery = definePreparedQuery((database) => {
+  const queries = [jobs, serviceItems, notes, statusEvents, customers, templates].map(
+    (table) => sql`SELECT id FROM ${table} WHERE ${matchAnyId(table.id, sql.placeholder('ids'))}`,
+  );
+  return database
+    .select({ id: sql<string>`id` })
+    .from(sql`(${sql.join(queries, sql` UNION ALL `)}) entity`)
+    .prepare('used_ids');
+});
+
 async function findUsedIds({ transaction }: OrganizationWrite, ids: string[]): Promise<Set<string>> {
   if (ids.length === 0) return new Set();
-  const queries = [jobs, serviceItems, notes, statusEvents, customers, templates].map(
-    (table) => sql`SELECT id FROM ${table} WHERE ${matchAnyId(table.id, ids)}`,
-  );
-  const { rows } = await transaction.execute<{ id: string }>(sql.join(queries, sql` UNION ALL `));
+  const rows = await getUsedIdsQuery(transaction).execute({ ids });
   return new Set(rows.map((row) => row.id));
 }
 
@@ -69,12 +77,17 @@ async function countUnloadedJobs(write: OrganizationWrite, customerIds: string[]
   return new Map(rows.map((row) => [row.customerId, row.jobCount]));
 }
 
-async function loadOrganization({ transaction, orgId }: OrganizationWrite): Promise<WorkingSet['organization']> {
+const getOrganizationQuery = definePreparedQuery((database) => {
   const { id, name, defaultScope, lastJobNumber } = organizations;
-  const [organization] = await transaction
+  return database
     .select({ id, name, defaultScope, lastJobNumber })
     .from(organizations)
-    .where(eq(id, orgId));
+    .where(eq(id, sql.placeholder('orgId')))
+    .prepare('working_set_organization');
+});
+
+async function loadOrganization({ transaction, orgId }: OrganizationWrite): Promise<WorkingSet['organization']> {
+  const [organization] = await getOrganizationQuery(transaction).execute({ orgId });
   assert(organization);
   return organization;
 }

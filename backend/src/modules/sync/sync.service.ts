@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { insertRows, matchAnyId } from '../../core/bulkWrite.js';
 import type { AppContext } from '../../core/context.js';
+import { definePreparedQuery } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
 import { parseInput } from '../../core/validation.js';
 import type { Caller } from '../auth/tokens.service.js';
@@ -63,12 +64,18 @@ function applyBatch(workingSet: WorkingSet, entries: BatchEntry[], storedResults
   return { results, newResults };
 }
 
+const getStoredResultsQuery = definePreparedQuery((database) => {
+  const { orgId, id, result } = processedOperations;
+  return database
+    .select({ result })
+    .from(processedOperations)
+    .where(and(eq(orgId, sql.placeholder('orgId')), matchAnyId(id, sql.placeholder('ids'))))
+    .prepare('stored_results');
+});
+
 async function loadStoredResults({ transaction, orgId }: OrganizationWrite, entries: BatchEntry[]) {
   const ids = entries.map((entry) => entry.id);
-  const rows = await transaction
-    .select({ result: processedOperations.result })
-    .from(processedOperations)
-    .where(and(eq(processedOperations.orgId, orgId), matchAnyId(processedOperations.id, ids)));
+  const rows = await getStoredResultsQuery(transaction).execute({ orgId, ids });
   return new Map(rows.map(({ result }) => [result.id, result]));
 }
 

@@ -88,6 +88,15 @@ export class OrganizationSync {
     return services.appState.isForeground() && selectActiveOrgId(store.getState()) === this.orgId;
   }
 
+  /**
+   * After an outage, a pull can return entries to the queue, which must precede later ones: its success clears every
+   * backoff, and a restored database resets the acknowledged entries.
+   */
+  private get needsPullBeforePush(): boolean {
+    const entries = this.context.outbox.entries.filter((entry) => entry.orgId === this.orgId);
+    return this.hasFailed && entries.some((entry) => isAwaitingRetry(entry) || entry.state === 'acknowledged');
+  }
+
   private async runCycle(): Promise<void> {
     const { context, orgId } = this;
     await this.polling;
@@ -96,15 +105,20 @@ export class OrganizationSync {
 
     context.store.dispatch(setSyncing({ orgId, isSyncing: true }));
     await this.cache.load();
-    // After an outage the pull comes first: its success clears every backoff, so the queue resumes in order.
-    if (this.hasFailed) await this.pull({ isLongPoll: false, signal });
-    await pushOperations(context, orgId, signal).catch(this.reportError);
-    if (!this.hasFailed) await this.pull({ isLongPoll: false, signal });
+    await this.exchangeChanges(signal).catch(this.reportError);
     context.store.dispatch(setSyncing({ orgId, isSyncing: false }));
 
     void this.uploads.requestRun();
     this.scheduleNextCycle();
     if (!this.cycles.isQueued && !this.isStopped) this.polling = this.pollChanges();
+  }
+
+  private async exchangeChanges(signal: AbortSignal): Promise<void> {
+    const { needsPullBeforePush } = this;
+    if (needsPullBeforePush) await this.pull({ isLongPoll: false, signal });
+    const hasPullFailed = needsPullBeforePush && this.hasFailed;
+    await pushOperations(this.context, this.orgId, signal);
+    if (!hasPullFailed) await this.pull({ isLongPoll: false, signal });
   }
 
   private async pollChanges(): Promise<void> {

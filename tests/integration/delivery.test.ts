@@ -17,6 +17,18 @@ test('offline changes are pending, and reach a second device after reconnection'
   expect(otherDevice.getJob(job.id)).toMatchObject({ status: 'in_progress', notes: [{ body: 'Tubeless' }] });
 });
 
+test('a reconnection pushes before it pulls', async () => {
+  const { job, device } = await createFixture();
+  device.goOffline();
+  await device.saveChanges(buildNoteCreate(job.id));
+  const offlineRequestCount = device.network.requests.length;
+
+  await device.goOnline();
+
+  const requestKinds = device.network.requests.slice(offlineRequestCount).map(({ kind }) => kind);
+  expect(requestKinds.filter((kind) => kind === 'push' || kind === 'pull')).toEqual(['push', 'pull']);
+});
+
 test('lost responses and concurrent retries leave one job, note and photo, and no gap in job numbers', async () => {
   const { workshop, job, device } = await createFixture();
   const jobCreate = buildJobCreate({ customerId: job.customerId });

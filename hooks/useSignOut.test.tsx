@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { saveNoteDraft } from '../store/slices/drafts';
 import { setNotices } from '../store/slices/outbox';
 import { buildCustomerCreate, buildNotice, buildWorkspace } from '../tests/support/builders';
 import { launchApp, pressButton } from '../tests/support/renderApp';
@@ -65,4 +66,13 @@ test('Discard and sign out deletes the stored changes', async () => {
   await pressButton(/Sign out/);
 
   expect(app.services.storage.listKeys()).toEqual([]);
+});
+
+test('signing out warns about a note draft', async () => {
+  const app = await launchApp();
+  await act(async () => app.getSession().store.dispatch(saveNoteDraft({ jobId: 'job', draft: { body: 'Rear hub' } })));
+
+  await pressButton(/Sign out/);
+
+  expect(listDialogTitles(app)).toEqual(['1 unsaved note']);
 });

@@ -8,10 +8,11 @@ import type { RootState } from '../store/createStore';
 import { useAsyncAction } from './useAsyncAction';
 
 function buildSignOutDialog(
-  { entries, notices }: RootState['outbox'],
+  { outbox: { entries, notices }, drafts }: RootState,
   hasTriedSync: boolean,
 ): DialogRequest<'sync' | 'signOut'> {
   const unsentCount = countUnsentEntries(entries);
+  const draftCount = Object.keys(drafts.notesByJobId).length;
   const discardButton = { label: 'Discard and sign out', value: 'signOut', isDestructive: true } as const;
   if (unsentCount > 0) {
     return {
@@ -24,6 +25,13 @@ function buildSignOutDialog(
     return {
       title: `${formatCount(notices.length, 'overwritten change')} to review`,
       message: 'Signing out deletes your version from this phone. Open Sync status to keep it.',
+      buttons: [discardButton],
+    };
+  }
+  if (draftCount > 0) {
+    return {
+      title: formatCount(draftCount, 'unsaved note'),
+      message: 'Signing out deletes your drafts from this phone. Open Sync status to finish or copy them.',
       buttons: [discardButton],
     };
   }
@@ -41,7 +49,7 @@ export function useSignOut() {
   const { store, sync } = useSession();
 
   async function confirmSignOut({ hasTriedSync }: { hasTriedSync: boolean }): Promise<boolean> {
-    const choice = await dialogs.showDialog(buildSignOutDialog(store.getState().outbox, hasTriedSync));
+    const choice = await dialogs.showDialog(buildSignOutDialog(store.getState(), hasTriedSync));
     if (choice !== 'sync') return choice === 'signOut';
     await sync.syncNow();
     return confirmSignOut({ hasTriedSync: true });

@@ -37,6 +37,24 @@ async function createFinishedJob({
   return { jobId, customerId };
 }
 
+/** Inserts jobs 2 to `lastJobNumber`, each with a note. Job n was completed n times 30 minutes ago. */
+async function insertFinishedJobs(customerId, lastJobNumber) {
+  await server.context.database.execute(sql`
+    WITH inserted_jobs AS (
+      INSERT INTO jobs (
+        id, org_id, number, customer_id, bike, address, status, requirements, report,
+        created_at, updated_at, completed_at, version
+      )
+      SELECT gen_random_uuid(), ${orgId}, number, ${customerId}, '', '', 'delivered', '', '',
+        now(), now(), now() - number * interval '30 minutes', 1
+      FROM generate_series(2, ${lastJobNumber}::integer) number
+      RETURNING id
+    )
+    INSERT INTO notes (id, job_id, author_id, kind, body, created_at)
+    SELECT gen_random_uuid(), id, ${manager.id}, 'internal', 'Done', now() FROM inserted_jobs
+  `);
+}
+
 test('history lists finished jobs only, newest first', async () => {
   await createFinishedJob({ completedAt: '2024-05-02T10:00:00Z' });
   await createFinishedJob({ completedAt: '2024-05-03T10:00:00Z' });
@@ -109,6 +127,17 @@ test('search finds a job that is older than the 1,000 most recent', async () => 
   await createCancelledJobs(client, 1000);
 
   expect(await listJobNumbers({ search: 'seatpost' })).toEqual([1]);
+});
+
+test('search finds a three-year-old job among 50,000 by a word in its note', async () => {
+  const completedAt = new Date();
+  completedAt.setFullYear(completedAt.getFullYear() - 3);
+  const { customerId } = await createFinishedJob({ completedAt: completedAt.toISOString(), note: 'Seized seatpost' });
+  await insertFinishedJobs(customerId, 50_000);
+
+  const { body } = await requestHistory({ search: 'seatpost' });
+
+  expect(body.jobs).toMatchObject([{ number: 1, completedAt: completedAt.toISOString() }]);
 });
 
 test("search follows a change of the customer's name", async () => {

@@ -50,7 +50,8 @@ export function getCaptureLimit(photoCount: number): number {
 export function describeSkippedPhotos(counts: SkippedCounts, captureLimit: number): string {
   const { failedCount, oversizedCount, excessCount } = counts;
   const sentences = [
-    failedCount > 0 && `${formatCount(failedCount, 'photo')} could not be saved. Check for free space and try again.`,
+    failedCount > 0 &&
+      `${formatCount(failedCount, 'photo')} could not be saved: the file is damaged or this phone is full.`,
     oversizedCount > 0 && `${formatCount(oversizedCount, 'photo')} left out: larger than ${MAX_PHOTO_MEGABYTES} MB.`,
     excessCount > 0 && `${formatCount(excessCount, 'photo')} left out: the limit here is ${captureLimit}.`,
   ];

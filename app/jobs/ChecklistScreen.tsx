@@ -17,8 +17,8 @@ import type { StackScreenProps } from '../navigation/routes';
 import { MissingJobScreen } from './MissingJobScreen';
 
 function getDisabledReason(hasJob: boolean, isManager: boolean): string | undefined {
-  if (!hasJob) return 'This checklist no longer exists.';
-  return isManager ? undefined : 'Only a manager can change the items.';
+  if (!hasJob) return 'This job is no longer on this phone.';
+  return isManager ? undefined : 'You are no longer a manager.';
 }
 
 /** Owns both forms, so that their text outlasts a demotion or the deletion of the job. */

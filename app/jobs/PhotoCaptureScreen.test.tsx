@@ -116,6 +116,15 @@ test('a selection past ten keeps ten and reports the rest', async () => {
   expect(screen.queryByText('Take another')).toBeNull();
 });
 
+test('a photo that cannot be read is reported', async () => {
+  const app = await openCapture();
+  app.services.imageProcessor.convertToJpeg.mockRejectedValueOnce(new Error('corrupt image'));
+
+  await pressButton('Choose from library');
+
+  expect(screen.getByText(/^1 photo could not be saved: the file is damaged/)).toBeOnTheScreen();
+});
+
 test('a photo above 10 MB is left out with the reason', async () => {
   const app = await openCapture();
   app.services.photoFiles.getByteCount = async () => LIMITS.MAX_PHOTO_BYTES + 1;

@@ -90,6 +90,22 @@ test('a reordered and renamed checklist appears on a second device', async ({ wo
   await expect(secondDevice.page.getByRole('checkbox')).toHaveText([/Wax chain/, /Test ride/]);
 });
 
+test('a tap outside the Rename item sheet keeps the typed name', async ({ workshop, openDevice }) => {
+  const job = await workshop.createJob({ itemTitles: ['Lube chain'] });
+  const { page } = await openDevice({ user: workshop.manager });
+  await getButton(page, 'Checklist').click();
+  await getButton(page, 'Edit items').click();
+  await getButton(page, 'Rename Lube chain').click();
+  const nameField = page.getByRole('textbox', { name: 'Item name' });
+  await expect(nameField).toBeFocused();
+  await nameField.fill('Wax chain');
+
+  await page.mouse.click(200, 200);
+  await getButton(page, 'Rename').click();
+
+  await expect.poll(() => workshop.getJob(job.id)).toMatchObject({ serviceItems: [{ title: 'Wax chain' }] });
+});
+
 test('a report started from the ticked items appears on a second device', async ({ workshop, openDevice }) => {
   const sam = await workshop.addMember('Sam Okafor');
   await workshop.createJob({ assignedMechanicId: sam.id, itemTitles: ['Replace chain', 'Index gears'] });

@@ -59,7 +59,7 @@ export function RenameItemSheet(props: RenameItemSheetProps) {
   });
 
   return (
-    <Sheet title="Rename item" isDismissible={!isDirty} onClose={confirmClose}>
+    <Sheet title="Rename item" isDismissible={false} onClose={confirmClose}>
       <RenameItemForm {...props} onDirtyChange={setIsDirty} />
     </Sheet>
   );

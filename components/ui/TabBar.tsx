@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-import { createThemedStyles, getTint, maxFontScales, radii, sizes, spacing } from './theme';
+import { createThemedStyles, getTint, maxFontScales, radii, sizes, spacing, useTheme } from './theme';
 import { useTabBarOffset } from './useBottomClearance';
 
 interface TabBarProps extends BottomTabBarProps {
@@ -12,6 +13,7 @@ interface TabBarProps extends BottomTabBarProps {
 }
 
 export function TabBar({ state, navigation, iconsByRoute }: TabBarProps) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const bottom = useTabBarOffset();
 
@@ -22,37 +24,46 @@ export function TabBar({ state, navigation, iconsByRoute }: TabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const icons = iconsByRoute[route.name];
-        const color = isSelected ? 'primary' : 'textSecondary';
-        return (
-          <Pressable
-            key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isSelected}
-            onPress={() => selectTab(route)}
-            style={[styles.tab, isSelected && styles.selected]}
-          >
-            {icons && <Icon name={isSelected ? icons.selected : icons.unselected} size={22} color={color} />}
-            <Text
-              variant="actionLabel"
-              weight={isSelected ? 'semibold' : 'regular'}
-              color={color}
-              maxFontSizeMultiplier={maxFontScales.compact}
+    <>
+      {/* Fades the content that would show, cut off, in the gap under the bar. */}
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.7]}
+        style={[styles.fade, { height: bottom + radii.tabBar }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const icons = iconsByRoute[route.name];
+          const color = isSelected ? 'primary' : 'textSecondary';
+          return (
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-label={route.name}
+              aria-selected={isSelected}
+              onPress={() => selectTab(route)}
+              style={[styles.tab, isSelected && styles.selected]}
             >
-              {route.name}
-            </Text>
-          </Pressable>
-        );
-      })}
-    </View>
+              {icons && <Icon name={isSelected ? icons.selected : icons.unselected} size={22} color={color} />}
+              <Text
+                variant="actionLabel"
+                weight={isSelected ? 'semibold' : 'regular'}
+                color={color}
+                maxFontSizeMultiplier={maxFontScales.compact}
+              >
+                {route.name}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  fade: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.lg,

@@ -84,7 +84,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
 };
 
 /** Backgrounds for initials in `onBrand`. */
-export const AVATAR_COLORS = ['#4338ca', '#0f766e', '#be185d', '#b45309', '#0369a1', '#4d7c0f', '#a21caf', '#b91c1c'];
+export const AVATAR_COLORS = ['#4338ca', '#0f766e', '#a21caf', '#b45309', '#0369a1', '#4d7c0f', '#6b5f58', '#be185d'];
 
 /** Returns the six-digit `hexColor` at 13% opacity. */
 export const getTint = (hexColor: string) => `${hexColor}21`;

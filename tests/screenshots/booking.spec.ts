@@ -1,5 +1,13 @@
-import { closeSheet, fillField, getHeading, pauseRequests, pressButtons, waitForText } from './controls';
-import { captureState, test, waitUntilStable } from './fixtures';
+import {
+  closeSheet,
+  fillField,
+  getHeading,
+  pauseRequests,
+  pressButtons,
+  waitForText,
+  waitUntilStable,
+} from './controls';
+import { captureState, test } from './fixtures';
 import { CUSTOMER } from './sample';
 
 test('new job', async ({ sample, openDevice }) => {

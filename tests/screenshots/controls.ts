@@ -23,8 +23,23 @@ export async function closeSheet(page: Page): Promise<void> {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-export const fillField = (page: Page, label: string, value: string) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+/** Sheets, toasts and the map are animated from JavaScript, so Playwright cannot skip their animations. */
+export async function waitUntilStable(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    let previousHtml;
+    do {
+      previousHtml = document.body.innerHTML;
+      for (let frameIndex = 0; frameIndex < 5; frameIndex++) await new Promise(requestAnimationFrame);
+    } while (document.body.innerHTML !== previousHtml);
+  });
+}
+
+export async function fillField(page: Page, label: string, value: string): Promise<void> {
+  // Focusing a field of a sheet that is still opening scrolls the sheet's container.
+  await waitUntilStable(page);
+  await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+}
 
 export const waitForText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();

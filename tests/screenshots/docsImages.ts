@@ -6,8 +6,17 @@ import sharp from 'sharp';
 import { seedBackend } from '../../dev/seed/seedBackend';
 import { SEED_PASSWORD } from '../../dev/seed/seedData';
 import { REPOSITORY_ROOT } from '../../dev/server/processes';
-import { closeSheet, fillField, getHeading, openSetting, openTab, pressButtons, waitForText } from './controls';
-import { test, waitUntilStable } from './fixtures';
+import {
+  closeSheet,
+  fillField,
+  getHeading,
+  openSetting,
+  openTab,
+  pressButtons,
+  waitForText,
+  waitUntilStable,
+} from './controls';
+import { test } from './fixtures';
 
 const MANAGER = { email: 'alex@example.com', password: SEED_PASSWORD };
 const MECHANIC = { email: 'sam@example.com', password: SEED_PASSWORD };
@@ -46,7 +55,7 @@ const getJobCard = (page: Page) => page.getByRole('group', { name: 'Nora Whitfie
 const pressQuickAction = (page: Page, name: string) =>
   getJobCard(page).getByRole('button', { name, exact: true }).click();
 
-// The tests share one seed, which only the last of them changes.
+// The tests share one seed, whose jobs only the last of them changes.
 test.describe.configure({ mode: 'serial' });
 test.beforeAll(({ urls }) => seedBackend(urls.apiUrl));
 
@@ -58,7 +67,7 @@ test('overview', async ({ openDevice }) => {
   await strip.addScreenshot();
   await pressButtons(page, 'Back');
   await openTab(page, 'Map');
-  await pressButtons(page, 'Marker: Nora Whitfield');
+  await pressButtons(page, 'Marker: Daniel Cho');
   await strip.addScreenshot();
   await page.emulateMedia({ colorScheme: 'light' });
   await openTab(page, 'History');

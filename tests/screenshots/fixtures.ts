@@ -7,6 +7,7 @@ import { REPOSITORY_ROOT } from '../../dev/server/processes';
 import { listSeriousViolations } from '../support/browser/accessibility';
 import { expect, test as acceptanceTest } from '../support/browser/fixtures';
 import { buildRegistration, Workshop } from '../support/workshop';
+import { waitUntilStable } from './controls';
 import { createSample, MANAGER_NAME, ORGANIZATION_NAME, type Sample } from './sample';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
@@ -29,18 +30,6 @@ export const test = acceptanceTest.extend<{ sample: Sample }>({
 
   sample: async ({ workshop }, provide) => provide(await createSample(workshop)),
 });
-
-/** Sheets, toasts and the map are animated from JavaScript, so Playwright cannot skip their animations. */
-export async function waitUntilStable(page: Page): Promise<void> {
-  await page.evaluate(async () => {
-    await document.fonts.ready;
-    let previousHtml;
-    do {
-      previousHtml = document.body.innerHTML;
-      for (let frameIndex = 0; frameIndex < 5; frameIndex++) await new Promise(requestAnimationFrame);
-    } while (document.body.innerHTML !== previousHtml);
-  });
-}
 
 /**
  * Saves the state on screen at each viewport in each theme, and checks it with axe in each theme.

@@ -36,9 +36,10 @@ const JOB_COLUMNS = sql.raw(`
   ${selectChildren('status_events', 'position', STATUS_EVENT_COLUMNS)} AS "statusEvents"
 `);
 
+/** No index serves IS NOT DISTINCT FROM. With `=`, a plan for an average organization scans all of a large one's jobs. */
 const JOBS_BY_ID = sql`
   SELECT ${JOB_COLUMNS} FROM jobs
-  WHERE org_id = ${sql.placeholder('orgId')} AND ${matchAnyId(jobs.id, sql.placeholder('jobIds'))}
+  WHERE org_id IS NOT DISTINCT FROM ${sql.placeholder('orgId')} AND ${matchAnyId(jobs.id, sql.placeholder('jobIds'))}
   ORDER BY completed_at DESC, id DESC
 `;
 

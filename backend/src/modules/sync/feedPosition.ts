@@ -26,19 +26,26 @@ const UNREVOKED_TOKEN_IDS = sql<string[]>`to_json(ARRAY(
   SELECT id FROM ${tokens} WHERE ${matchAnyId(tokens.id, sql.placeholder('tokenIds'))}
 ))`;
 
-const getPositionsQuery = definePreparedQuery((database) =>
-  database
+const getPositionsQuery = definePreparedQuery((database) => {
+  // The limit forces one index lookup per organization, where a plain join can scan the whole log.
+  const newestChange = database
+    .select({ cursor: changeLog.cursor })
+    .from(changeLog)
+    .where(IS_NEWEST_CHANGE)
+    .limit(1)
+    .as('newest_change');
+  return database
     .select({
       organization: organizations,
-      cursor: changeLog.cursor,
+      cursor: newestChange.cursor,
       activeUserIds: ACTIVE_USER_IDS,
       unrevokedTokenIds: UNREVOKED_TOKEN_IDS,
     })
     .from(organizations)
-    .innerJoin(changeLog, IS_NEWEST_CHANGE)
+    .innerJoinLateral(newestChange, sql`true`)
     .where(matchAnyId(organizations.id, sql.placeholder('orgIds')))
-    .prepare('feed_positions'),
-);
+    .prepare('feed_positions');
+});
 
 const findPosition = defineBatchedRead(async (database, keys: readonly { caller: Caller; orgId: string }[]) => {
   const rows = await getPositionsQuery(database).execute({

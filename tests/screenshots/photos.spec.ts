@@ -1,6 +1,6 @@
 import { openAsBlob } from 'node:fs';
 
-import { chooseFile, fillField, getButton, getHeading, pauseRequests, pressButtons, waitForText } from './controls';
+import { chooseFile, fillField, getButton, getHeading, pressButtons, waitForText } from './controls';
 import { captureState, test } from './fixtures';
 import { CUSTOMER, NOTE_BODY, PHOTO_PATH } from './sample';
 
@@ -28,20 +28,23 @@ test('upload states', async ({ sample, openDevice }) => {
   await page.route('**/media', (route) =>
     route.fulfill({ status: 413, json: { code: 'PAYLOAD_TOO_LARGE', message: 'file is too large' } }),
   );
-  const resumeRequests = await pauseRequests(page, '**/media');
   await device.disconnectNetwork();
   await pressButtons(page, JOB_CARD_LABEL, 'Photo');
   await chooseFile(page, 'Take photo', PHOTO_PATH);
   await pressButtons(page, 'Add 1 photo', 'Dismiss message');
   await captureState(page, 'upload-queued', getHeading(page, 'Photos'));
   await device.reconnectNetwork();
-  await getButton(page, 'Photo 1, Uploading').waitFor();
-  await captureState(page, 'upload-running', getHeading(page, 'Photos'));
-  resumeRequests();
   await getButton(page, 'Photo 1, Failed').waitFor();
   await captureState(page, 'upload-failed', getHeading(page, 'Photos'));
   await pressButtons(page, 'Photo 1');
   await captureState(page, 'viewer-failed');
+  await page.unroute('**/media');
+  const devTools = await device.context.newCDPSession(page);
+  const slowUpload = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 2000 };
+  await devTools.send('Network.emulateNetworkConditions', slowUpload);
+  await pressButtons(page, 'Close', 'Retry photo 1');
+  await getButton(page, 'Photo 1, Uploading').waitFor();
+  await captureState(page, 'upload-running', getHeading(page, 'Photos'));
 });
 
 test('uploaded photos', async ({ sample: { job, mechanic }, openDevice }) => {

@@ -13,7 +13,7 @@ test('queued and flagged entries', async ({ sample, openDevice }) => {
   await pressButtons(page, 'Save note', 'Photo');
   await chooseFile(page, 'Take photo', PHOTO_PATH);
   await pressButtons(page, 'Add 1 photo', 'Dismiss message');
-  await captureState(page, 'jobs-offline');
+  await captureState(page, 'jobs-offline', page.getByRole('radiogroup', { name: 'Date range' }));
   await pressButtons(page, /^Sync status/);
   await captureState(page, 'queued');
   await sample.deleteJob();
@@ -36,6 +36,7 @@ test('overwrite notice', async ({ workshop, sample, openDevice }) => {
   await pressButtons(page, 'Save report');
   const payload = {
     jobId: job.id,
+    version: job.version,
     changedFields: { report: 'Fitted a new wheel.' },
     baseValues: { report: job.report },
   };

@@ -17,7 +17,12 @@ export function PhotoDraftsHost({ children }: PhotoDraftsHostProps) {
   const photoDrafts = useMemo(() => new PhotoDrafts(session, services), [session, services]);
 
   useEffect(() => {
-    void reportRecovery(photoDrafts.recoverDrafts());
+    let isSessionOpen = true;
+    // A revoked session closes its storage during the recovery, which is no fault of the phone.
+    void reportRecovery(photoDrafts.recoverDrafts().catch((error) => (isSessionOpen ? Promise.reject(error) : [])));
+    return () => {
+      isSessionOpen = false;
+    };
   }, [photoDrafts]);
 
   return <PhotoDraftsProvider value={photoDrafts}>{children}</PhotoDraftsProvider>;

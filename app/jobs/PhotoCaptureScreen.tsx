@@ -147,7 +147,7 @@ export function PhotoCaptureScreen({ navigation, route }: StackScreenProps<'Phot
       {job ? (
         offlineBanner
       ) : (
-        <Banner variant="error" message="This job was deleted, so these photos cannot be added to it." />
+        <Banner variant="warning" message="This job was deleted, so these photos cannot be added to it." />
       )}
       {job && drafts.length < limit && sourceButtons}
       {job && drafts.length >= limit && (

@@ -1,8 +1,8 @@
 import { FlatList, StyleSheet } from 'react-native';
 
+import { JobHeader } from '../../components/jobDetail/JobHeader';
 import { GRID_COLUMN_COUNT, MediaTile } from '../../components/media/MediaTile';
 import { Screen } from '../../components/ui/Screen';
-import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { spacing } from '../../components/ui/theme';
 import { useBottomClearance } from '../../components/ui/useBottomClearance';
 import { listNewestFirst } from '../../domain/photos';
@@ -11,7 +11,7 @@ import { useJob } from '../../hooks/useStore';
 import type { StackScreenProps } from '../navigation/routes';
 import { MissingJobScreen } from './MissingJobScreen';
 
-export function PhotoGridScreen({ navigation, route }: StackScreenProps<'PhotoGrid'>) {
+export function PhotoGridScreen({ route }: StackScreenProps<'PhotoGrid'>) {
   const { jobId } = route.params;
   const job = useJob(jobId);
   const paddingBottom = useBottomClearance();
@@ -19,7 +19,7 @@ export function PhotoGridScreen({ navigation, route }: StackScreenProps<'PhotoGr
 
   const title = formatCount(job.media.length, 'photo');
   return (
-    <Screen header={<ScreenHeader title={title} eyebrow={job.bike} onBack={navigation.goBack} />}>
+    <Screen header={<JobHeader job={job} title={title} />}>
       <FlatList
         data={listNewestFirst(job.media)}
         numColumns={GRID_COLUMN_COUNT}

@@ -18,11 +18,17 @@ function stopChildren(): void {
   for (const child of children) child.kill();
 }
 
+function reportIncompleteSeed(): void {
+  console.error(`Seeding did not finish. Drop the database ${getDevDatabaseName()} to seed it again.`);
+}
+
 async function seedEmptyDatabase(): Promise<void> {
   const users = await runQuery(getDevDatabaseName(), 'SELECT FROM users LIMIT 1');
   if (users.length > 0) return;
+  process.once('exit', reportIncompleteSeed);
   await runBackendCommand(DATABASE_URL, 'importAddresses', ADDRESSES_PATH);
   await seedBackend(API_URL);
+  process.off('exit', reportIncompleteSeed);
 }
 
 function describeRoles(displayName: string): string {

@@ -9,7 +9,7 @@ export interface Team {
   members: Member[];
 }
 
-export type DeletionEffect = 'leavesOrganization' | 'deletesOrganization' | 'needsAnotherManager';
+type DeletionEffect = 'leavesOrganization' | 'deletesOrganization' | 'needsAnotherManager';
 
 /** Returns what deleting the account of `userId` does to one of their organizations. */
 export function getDeletionEffect({ members }: Team, userId: string): DeletionEffect {

@@ -24,7 +24,7 @@ export interface JobFilters {
 }
 
 /** The half-open interval [start, end), in epoch milliseconds. */
-export interface DateInterval {
+interface DateInterval {
   start: number;
   end: number;
 }

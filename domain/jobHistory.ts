@@ -18,7 +18,7 @@ export interface HistoryFilter {
 
 export type FinishedJob = Job & { completedAt: string };
 
-export const isFinishedJob = (job: Job): job is FinishedJob => job.completedAt !== null;
+const isFinishedJob = (job: Job): job is FinishedJob => job.completedAt !== null;
 
 function createHistoryPredicate(filter: HistoryFilter, { customers }: Workspace) {
   const { search = '', completedFrom, completedBefore, mechanicIds = [], customerId } = filter;

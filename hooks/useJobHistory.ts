@@ -10,7 +10,7 @@ import { useAppSelector } from './useStore';
 
 const SEARCH_DEBOUNCE_MS = 300;
 
-export interface JobHistory {
+interface JobHistory {
   jobs: FinishedJob[];
   hasMore: boolean;
   /** True while the server's answer can still add to `jobs`. */

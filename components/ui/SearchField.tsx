@@ -6,29 +6,22 @@ import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 import { createThemedStyles, maxFontScales, radii, sizes, spacing, useTheme } from './theme';
 
-const VARIANT_COLORS = {
-  header: { textColor: 'onBrand', hintColor: 'onBrandSecondary' },
-  surface: { textColor: 'text', hintColor: 'textSecondary' },
-} as const;
-
 interface SearchFieldProps {
   /** Read by screen readers. */
   label: string;
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  variant?: keyof typeof VARIANT_COLORS;
-  autoFocus?: boolean;
 }
 
-export function SearchField({ label, variant = 'header', ...inputProps }: SearchFieldProps) {
+/** Its colours are for the gradient of a ScreenHeader. */
+export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { textColor, hintColor } = VARIANT_COLORS[variant];
 
   return (
-    <View style={[styles.field, styles[variant]]}>
-      <Icon name="search-outline" size={18} color={hintColor} />
+    <View style={styles.field}>
+      <Icon name="search-outline" size={18} color="onBrandSecondary" />
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -37,9 +30,9 @@ export function SearchField({ label, variant = 'header', ...inputProps }: Search
         enterKeyHint="search"
         maxLength={LIMITS.MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={maxFontScales.compact}
-        placeholderTextColor={colors[hintColor]}
-        cursorColor={colors[textColor]}
-        style={[styles.input, { color: colors[textColor] }]}
+        placeholderTextColor={colors.onBrandSecondary}
+        cursorColor={colors.onBrand}
+        style={styles.input}
         {...inputProps}
       />
       {inputProps.value !== '' && (
@@ -47,7 +40,7 @@ export function SearchField({ label, variant = 'header', ...inputProps }: Search
           icon="close-circle"
           label="Clear search"
           variant="plain"
-          color={hintColor}
+          color="onBrandSecondary"
           onPress={() => inputProps.onChangeText('')}
         />
       )}
@@ -56,9 +49,13 @@ export function SearchField({ label, variant = 'header', ...inputProps }: Search
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, borderRadius: radii.control },
-  header: { backgroundColor: colors.headerField },
-  surface: { backgroundColor: colors.background, borderWidth: 1, borderColor: colors.inputBorder },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    borderRadius: radii.control,
+    backgroundColor: colors.headerField,
+  },
   input: {
     flex: 1,
     minWidth: 0,
@@ -66,5 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 0,
     fontSize: 14,
+    color: colors.onBrand,
   },
 }));

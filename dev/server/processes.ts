@@ -13,7 +13,7 @@ const runFile = promisify(execFile);
 
 type Environment = Record<string, string | undefined>;
 
-export interface BackendProcess {
+interface BackendProcess {
   port: number;
   child: ChildProcess;
 }

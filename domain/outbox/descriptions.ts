@@ -6,7 +6,7 @@ import type { OverwriteNotice } from './conflicts';
 import type { Change } from './entries';
 import { type EditableField, type FieldValues, listEditableFields } from './updates';
 
-export interface Description {
+interface Description {
   title: string;
   /** Everything that the user typed or chose. May be empty. */
   text: string;

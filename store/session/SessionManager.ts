@@ -7,7 +7,7 @@ import { mergeAccount } from '../slices/account';
 import { closeSession, openSession, type Session } from './session';
 import { deleteAllData, deleteCachedData } from './userData';
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' }
   /** The keychain or the device storage could not be read. Nothing was changed, and `restoreSession` can be repeated. */
   | { status: 'unreadable' }

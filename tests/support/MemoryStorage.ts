@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../../services/coreServices';
 /** The size of Android's CursorWindow. A larger value can be written, but never read. */
 const MAX_READABLE_BYTES = 2 * 1024 * 1024;
 
-export type StorageOperation = 'read' | 'write' | 'remove';
+type StorageOperation = 'read' | 'write' | 'remove';
 
 /** AsyncStorage at its least forgiving: values pass through UTF-8, and a call can fail between any two keys. */
 export class MemoryStorage implements KeyValueStorage {

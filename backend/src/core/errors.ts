@@ -40,7 +40,7 @@ const STATUS_BY_CODE = {
 
 export type ErrorCode = keyof typeof STATUS_BY_CODE;
 
-export const errorCodeSchema = z.enum(Object.keys(STATUS_BY_CODE) as ErrorCode[]).meta({ id: 'ErrorCode' });
+const errorCodeSchema = z.enum(Object.keys(STATUS_BY_CODE) as ErrorCode[]).meta({ id: 'ErrorCode' });
 
 export const errorBodySchema = z
   .object({

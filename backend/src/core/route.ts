@@ -8,7 +8,7 @@ import { ApiError } from './errors.js';
 import { parseInput } from './validation.js';
 
 /** One declaration gives a route its validation, its handler's types and its OpenAPI entry. */
-export interface RouteSpec<Params = unknown, Query = unknown, Body = unknown, Result = unknown> {
+interface RouteSpec<Params = unknown, Query = unknown, Body = unknown, Result = unknown> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   /** OpenAPI syntax: /orgs/{orgId}. */
   path: string;

@@ -8,11 +8,7 @@ import { organizations } from '../../src/modules/organizations/organizations.tab
 import type { TestServer } from './testServer.js';
 
 /** Inserts a customer without logging a change, and returns its id. */
-export async function insertCustomer(
-  server: TestServer,
-  orgId: string,
-  fields: Partial<typeof customers.$inferInsert> = {},
-) {
+async function insertCustomer(server: TestServer, orgId: string, fields: Partial<typeof customers.$inferInsert> = {}) {
   const id = randomUUID();
   await server.context.database
     .insert(customers)

@@ -6,7 +6,7 @@ import type { ChangeFeed, Job, OperationResult } from '../../../types/api.genera
 import type { Device } from '../support/Device';
 import { findSavedChange, type SavedChange } from './runScenario';
 
-export interface RunResult {
+interface RunResult {
   devices: Device[];
   savedChanges: SavedChange[];
   snapshot: ChangeFeed;

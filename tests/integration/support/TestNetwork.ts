@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import axios, { type AxiosAdapter, type AxiosResponse, CanceledError, type InternalAxiosRequestConfig } from 'axios';
 
-export type RequestKind = 'push' | 'pull' | 'longPoll' | 'upload' | 'other';
+type RequestKind = 'push' | 'pull' | 'longPoll' | 'upload' | 'other';
 
 export interface TestRequest {
   kind: RequestKind;

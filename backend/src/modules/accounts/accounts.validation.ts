@@ -4,7 +4,7 @@ import { dateTimeSchema, idSchema, nameSchema, phoneSchema } from '../../core/va
 import { newPasswordSchema, passwordSchema } from '../auth/auth.validation.js';
 import { userOrganizationSchema } from '../organizations/organizations.validation.js';
 
-export const userSchema = z
+const userSchema = z
   .object({
     id: idSchema,
     email: z.string(),

@@ -42,6 +42,11 @@ export function formatRelativeDay(date: DateInput, now: DateInput): string {
   return getRelativeDayName(date, now) ?? formatDay(date, now);
 }
 
+/** Returns "today" or "Fri 15 Jan", for use inside a sentence. */
+export function formatInlineDay(date: DateInput, now: DateInput): string {
+  return getRelativeDayName(date, now)?.toLowerCase() ?? formatDay(date, now);
+}
+
 /** Returns "Today, 09:30" or "Fri 15 Jan, 16:00". */
 export function formatDateTime(date: DateInput, now: DateInput): string {
   return `${formatRelativeDay(date, now)}, ${formatTime(date)}`;
@@ -52,7 +57,7 @@ export function formatTimeAgo(date: DateInput, now: DateInput): string {
   const minuteCount = differenceInMinutes(now, date);
   if (minuteCount < 1) return 'just now';
   if (minuteCount < 60) return `${minuteCount} min ago`;
-  return `${getRelativeDayName(date, now)?.toLowerCase() ?? formatDay(date, now)}, ${formatTime(date)}`;
+  return `${formatInlineDay(date, now)}, ${formatTime(date)}`;
 }
 
 /** Returns "09:30" for today, "Mon" for the six days before, then "4 Jan", or "4 Jan 2026" outside the year of `now`. */

@@ -1,12 +1,9 @@
 import { differenceInCalendarDays, isSameDay } from 'date-fns';
 
-import { formatDay, formatTime, formatWeekday, getRelativeDayName } from './dateFormat';
+import { formatInlineDay, formatTime, formatWeekday } from './dateFormat';
 import type { JobEvent } from './jobFilters';
 
 const EVENT_LABELS: Record<JobEvent['kind'], string> = { collection: 'Collect', dropoff: 'Drop-off' };
-
-const formatEventDay = ({ time }: JobEvent, now: Date) =>
-  getRelativeDayName(time, now)?.toLowerCase() ?? formatDay(time, now);
 
 /** Returns "Collect 09:30". */
 export const formatEventTime = ({ kind, time }: JobEvent) => `${EVENT_LABELS[kind]} ${formatTime(time)}`;
@@ -15,7 +12,7 @@ export const formatEventTime = ({ kind, time }: JobEvent) => `${EVENT_LABELS[kin
 export function formatEvent(event: JobEvent | null, now: Date): string {
   if (!event) return 'No date';
   if (isSameDay(event.time, now)) return formatEventTime(event);
-  return `${EVENT_LABELS[event.kind]} ${formatEventDay(event, now)}, ${formatTime(event.time)}`;
+  return `${EVENT_LABELS[event.kind]} ${formatInlineDay(event.time, now)}, ${formatTime(event.time)}`;
 }
 
 /** Returns "Drop-off 16:00" on the day of `leadingEvent`, and otherwise only the day: "Drop-off Fri". */
@@ -23,6 +20,6 @@ export function formatSecondaryEvent(event: JobEvent, leadingEvent: JobEvent, no
   if (isSameDay(event.time, leadingEvent.time)) return formatEventTime(event);
   const dayOffset = differenceInCalendarDays(event.time, now);
   // A weekday alone is unambiguous only within the coming week.
-  const day = dayOffset > 0 && dayOffset < 7 ? formatWeekday(event.time) : formatEventDay(event, now);
+  const day = dayOffset > 0 && dayOffset < 7 ? formatWeekday(event.time) : formatInlineDay(event.time, now);
   return `${EVENT_LABELS[event.kind]} ${day}`;
 }

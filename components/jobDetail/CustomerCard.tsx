@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { hasAddressOrPin } from '../../domain/map/coordinates';
 import type { Customer, Job } from '../../domain/types';
 import { useJobActions } from '../../hooks/useJobActions';
 import { useCustomer } from '../../hooks/useStore';
@@ -15,8 +16,6 @@ import { ScheduleRow } from './ScheduleRow';
 
 /** The header can truncate a longer description on a narrow phone, so the card repeats it in full. */
 const MAX_HEADER_BIKE_LENGTH = 24;
-
-const hasLocation = ({ address, lat }: Destination) => address !== '' || lat !== null;
 
 function ContactRow({ jobId, customer }: { jobId: string; customer: Customer }) {
   const { navigate } = useNavigation();
@@ -82,12 +81,12 @@ interface CustomerCardProps {
 
 export function CustomerCard({ job }: CustomerCardProps) {
   const customer = useCustomer(job.customerId);
-  const destination = hasLocation(job) ? job : customer;
+  const destination = hasAddressOrPin(job) ? job : customer;
   return (
     <ListGroup>
       <View style={styles.customer}>
         {customer && <ContactRow jobId={job.id} customer={customer} />}
-        {destination && hasLocation(destination) && <AddressRow destination={destination} />}
+        {destination && hasAddressOrPin(destination) && <AddressRow destination={destination} />}
         {job.bike.length > MAX_HEADER_BIKE_LENGTH && <BikeRow bike={job.bike} />}
       </View>
       <ScheduleRow job={job} />

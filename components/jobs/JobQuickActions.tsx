@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { hasAddressOrPin } from '../../domain/map/coordinates';
 import type { Job } from '../../domain/types';
 import { useJobActions } from '../../hooks/useJobActions';
 import { Icon, type IconName } from '../ui/Icon';
@@ -38,7 +39,7 @@ export function JobQuickActions({ job, phone }: JobQuickActionsProps) {
   const { navigate } = useNavigation();
   const { openNoteComposer, openStatusSheet, callCustomer, openDirections } = useJobActions();
   const jobId = job.id;
-  const hasDestination = job.address !== '' || job.lat !== null;
+  const hasDestination = hasAddressOrPin(job);
 
   return (
     <View style={styles.row}>

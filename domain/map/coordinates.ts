@@ -20,6 +20,8 @@ export function getCoordinates({ lat, lng }: Pin): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 
+export const hasAddressOrPin = ({ address, lat }: Pin & { address: string }) => address !== '' || lat !== null;
+
 /** Returns the great-circle distance, by the haversine formula. */
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   const haversine =

@@ -6,7 +6,7 @@ import {
   formatDay,
   formatRelativeDay,
   formatTime,
-  formatTimeAgo,
+  formatRelativeTime,
   formatWeekday,
 } from './dateFormat';
 
@@ -34,7 +34,7 @@ test.each([
   [subMinutes(NOW, 59), '59 min ago'],
   [subHours(NOW, 24), `yesterday, ${formatTime(NOW)}`],
 ])('the time since %p reads "%s"', (date, expectedText) => {
-  expect(formatTimeAgo(date, NOW)).toBe(expectedText);
+  expect(formatRelativeTime(date, NOW)).toBe(expectedText);
 });
 
 test.each([

@@ -53,7 +53,7 @@ export function formatDateTime(date: DateInput, now: DateInput): string {
 }
 
 /** Returns the end of a sentence: "just now", "5 min ago", "today, 09:30" or "Fri 8 Jan, 16:00". */
-export function formatTimeAgo(date: DateInput, now: DateInput): string {
+export function formatRelativeTime(date: DateInput, now: DateInput): string {
   const minuteCount = differenceInMinutes(now, date);
   if (minuteCount < 1) return 'just now';
   if (minuteCount < 60) return `${minuteCount} min ago`;

@@ -18,7 +18,7 @@ interface JobHistory {
   /** Set when the last request failed, so that older jobs can be missing. */
   errorCode: string | undefined;
   loadMore: () => void;
-  retryRequest: () => void;
+  retryPageRequest: () => void;
 }
 
 /**
@@ -47,8 +47,8 @@ export function useJobHistory(filter: HistoryFilter, pageSize: number): JobHisto
     if (needsNextPage) void fetchNextPage();
   }, [needsNextPage, pages, fetchNextPage]);
 
-  const retryRequest = () => void (pages && hasNextPage ? fetchNextPage() : refetch());
-  const retryFailedRequest = useEffectEvent(() => errorCode && retryRequest());
+  const retryPageRequest = () => void (pages && hasNextPage ? fetchNextPage() : refetch());
+  const retryFailedRequest = useEffectEvent(() => errorCode && retryPageRequest());
   useEffect(() => {
     if (isServerReachable) retryFailedRequest();
   }, [isServerReachable]);
@@ -65,5 +65,5 @@ export function useJobHistory(filter: HistoryFilter, pageSize: number): JobHisto
     if (hasMore) setPaging({ filter, pageCount: Math.max(Math.floor(jobs.length / pageSize), pages?.length ?? 0) + 1 });
   }
 
-  return { jobs, hasMore, isLoading: isFetching || isDebouncing, errorCode, loadMore, retryRequest };
+  return { jobs, hasMore, isLoading: isFetching || isDebouncing, errorCode, loadMore, retryPageRequest };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
-import { formatTimeAgo } from '../domain/dateFormat';
+import { formatRelativeTime } from '../domain/dateFormat';
 import { formatCount } from '../domain/text';
 import type { RootState } from '../store/createStore';
 import { useAppSelector } from './useStore';
@@ -24,6 +24,6 @@ export function useQueueSummary() {
 
   return {
     queuedLabel: `${formatCount(unsentCount, 'change')} queued`,
-    lastSyncLabel: lastSyncTime ? `Last synced ${formatTimeAgo(lastSyncTime, now)}` : 'Not synced yet',
+    lastSyncLabel: lastSyncTime ? `Last synced ${formatRelativeTime(lastSyncTime, now)}` : 'Not synced yet',
   };
 }

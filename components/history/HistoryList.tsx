@@ -33,7 +33,7 @@ export function HistoryList() {
     () => ({ search, mechanicIds, ...getPeriodBounds(period, today) }),
     [search, mechanicIds, period, today],
   );
-  const { jobs, isLoading, errorCode, loadMore, retryRequest } = useJobHistory(filter, PAGE_SIZE);
+  const { jobs, isLoading, errorCode, loadMore, retryPageRequest } = useJobHistory(filter, PAGE_SIZE);
   const sections = useMemo(
     () => groupByDay(jobs, (job) => Date.parse(job.completedAt), today).map((day) => ({ ...day, key: day.title })),
     [jobs, today],
@@ -56,7 +56,7 @@ export function HistoryList() {
       ListHeaderComponent={
         <View style={styles.header}>
           <HistoryFilterBar />
-          <HistoryErrorBanner errorCode={errorCode} onRetry={retryRequest} />
+          <HistoryErrorBanner errorCode={errorCode} onRetry={retryPageRequest} />
         </View>
       }
       ListEmptyComponent={
@@ -68,7 +68,7 @@ export function HistoryList() {
         <View style={styles.footer}>
           {isLoading && jobs.length > 0 && <ActivityIndicator aria-label="Loading older jobs" color={colors.primary} />}
           {/* The header's banner is out of sight at the end of a long list. */}
-          {jobs.length >= PAGE_SIZE && <HistoryErrorBanner errorCode={errorCode} onRetry={retryRequest} />}
+          {jobs.length >= PAGE_SIZE && <HistoryErrorBanner errorCode={errorCode} onRetry={retryPageRequest} />}
         </View>
       }
       onEndReached={loadMore}

@@ -53,7 +53,7 @@ export function CustomerJobList({ customerId, excludedJobId }: CustomerJobListPr
           )}
         </ListGroup>
       )}
-      <HistoryErrorBanner errorCode={history.errorCode} onRetry={history.retryRequest} />
+      <HistoryErrorBanner errorCode={history.errorCode} onRetry={history.retryPageRequest} />
     </View>
   );
 }

@@ -12,13 +12,13 @@ import { maxFontScales, sizes } from '../ui/theme';
 /** Seven labels fit one row of a 360-point window up to this system text size. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1;
 
-interface QuickActionProps {
+interface JobActionButtonProps {
   label: string;
   icon: IconName;
   onPress: () => void;
 }
 
-function QuickAction({ label, icon, onPress }: QuickActionProps) {
+function JobActionButton({ label, icon, onPress }: JobActionButtonProps) {
   const hasTwoRows = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   return (
     <Pressable aria-label={label} onPress={onPress} style={[styles.action, hasTwoRows && styles.quarterWidth]}>
@@ -43,13 +43,15 @@ export function JobQuickActions({ job, phone }: JobQuickActionsProps) {
 
   return (
     <View style={styles.row}>
-      <QuickAction label="Note" icon="create-outline" onPress={() => openNoteComposer(jobId)} />
-      <QuickAction label="Photo" icon="camera-outline" onPress={() => navigate('PhotoCapture', { jobId })} />
-      <QuickAction label="Status" icon="swap-horizontal" onPress={() => openStatusSheet(jobId)} />
-      <QuickAction label="Checklist" icon="checkbox-outline" onPress={() => navigate('Checklist', { jobId })} />
-      {phone ? <QuickAction label="Call" icon="call-outline" onPress={() => callCustomer(phone)} /> : null}
-      {hasDestination && <QuickAction label="Directions" icon="navigate-outline" onPress={() => openDirections(job)} />}
-      <QuickAction
+      <JobActionButton label="Note" icon="create-outline" onPress={() => openNoteComposer(jobId)} />
+      <JobActionButton label="Photo" icon="camera-outline" onPress={() => navigate('PhotoCapture', { jobId })} />
+      <JobActionButton label="Status" icon="swap-horizontal" onPress={() => openStatusSheet(jobId)} />
+      <JobActionButton label="Checklist" icon="checkbox-outline" onPress={() => navigate('Checklist', { jobId })} />
+      {phone ? <JobActionButton label="Call" icon="call-outline" onPress={() => callCustomer(phone)} /> : null}
+      {hasDestination && (
+        <JobActionButton label="Directions" icon="navigate-outline" onPress={() => openDirections(job)} />
+      )}
+      <JobActionButton
         label="Map"
         icon="map-outline"
         onPress={() => navigate('Tabs', { screen: 'Map', params: { jobId } })}

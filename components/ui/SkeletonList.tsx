@@ -13,7 +13,7 @@ interface SkeletonListProps {
   count?: number;
 }
 
-function SkeletonCard() {
+function CardPlaceholder() {
   return (
     <Card style={styles.stack}>
       <View style={styles.cardHeader}>
@@ -28,7 +28,7 @@ function SkeletonCard() {
   );
 }
 
-function SkeletonRow() {
+function RowPlaceholder() {
   return (
     <View style={styles.row}>
       <Skeleton width={36} height={36} radius={radii.input} />
@@ -41,7 +41,7 @@ function SkeletonRow() {
 }
 
 export function SkeletonList({ label, variant, count = 3 }: SkeletonListProps) {
-  const Item = variant === 'cards' ? SkeletonCard : SkeletonRow;
+  const Item = variant === 'cards' ? CardPlaceholder : RowPlaceholder;
   const items = Array.from({ length: count }, (_, index) => <Item key={index} />);
   return (
     <View accessible role="progressbar" aria-label={label} aria-busy style={styles.stack}>

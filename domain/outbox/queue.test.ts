@@ -10,7 +10,7 @@ import {
   CREATED_AT,
 } from '../../tests/support/builders';
 import type { OutboxEntry } from './entries';
-import { getNextWakeDelayMs, recordFailedAttempt, selectBatch, selectUpload, UNDO_WINDOW_MS } from './queue';
+import { getNextWakeDelayMs, applyTransientFailure, selectBatch, selectUpload, UNDO_WINDOW_MS } from './queue';
 
 const NOW = Date.parse(CREATED_AT);
 const [job, otherJob] = [buildJob(), buildJob()];
@@ -18,7 +18,7 @@ const [job, otherJob] = [buildJob(), buildJob()];
 const buildNoteEntry = (jobId = job.id, fields: Partial<OutboxEntry> = {}) =>
   buildEntry(buildNoteCreate(jobId), fields);
 const buildHeldEntry = () => buildEntry(buildStatusChange(job.id, 'ready', 'delivered'));
-const failEntry = (entry: OutboxEntry) => recordFailedAttempt(entry, 'TIMEOUT', NOW);
+const failEntry = (entry: OutboxEntry) => applyTransientFailure(entry, 'TIMEOUT', NOW);
 
 describe('selectBatch', () => {
   test('skips photos, and acknowledged and rejected entries', () => {

@@ -71,7 +71,7 @@ export function selectUpload(entries: readonly OutboxEntry[], now: number): Uplo
   return upload && getRemainingBackoffMs(upload, now) === 0 ? upload : undefined;
 }
 
-export function recordFailedAttempt(entry: OutboxEntry, lastError: string, now: number): OutboxEntry {
+export function applyTransientFailure(entry: OutboxEntry, lastError: string, now: number): OutboxEntry {
   const retryDelay = RETRY_DELAYS_MS[entry.attempts];
   const failedEntry = { ...entry, attempts: entry.attempts + 1, lastError };
   return retryDelay === undefined

@@ -29,10 +29,10 @@ function buildMapStyle({ land, water, park, road, label }: MapPalette) {
 
 /** A tracked marker is redrawn on every frame, so tracking stops once its content is laid out and drawn to an image. */
 function StaticMarker({ marker }: { marker: MapMarker }) {
-  const [isTracking, setIsTracking] = useState(true);
+  const [tracksViewChanges, setTracksViewChanges] = useState(true);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsTracking(false), MARKER_TRACKING_MS);
+    const timer = setTimeout(() => setTracksViewChanges(false), MARKER_TRACKING_MS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -41,7 +41,7 @@ function StaticMarker({ marker }: { marker: MapMarker }) {
       coordinate={toLatLng(marker.coordinates)}
       anchor={CENTER_ANCHOR}
       zIndex={marker.zIndex}
-      tracksViewChanges={isTracking}
+      tracksViewChanges={tracksViewChanges}
       accessibilityLabel={marker.label}
       onPress={marker.onPress}
     >

@@ -1,5 +1,5 @@
 import type { OutboxEntry } from '../../domain/outbox/entries';
-import { recordFailedAttempt } from '../../domain/outbox/queue';
+import { applyTransientFailure } from '../../domain/outbox/queue';
 import type { RequestFailure } from '../../services/api/requestFailure';
 import { matchEntries } from './Outbox';
 import type { SyncContext } from './syncContext';
@@ -26,6 +26,6 @@ export async function recordSendFailure(
     failure.code === 'TIMEOUT' && services.appState.isForeground() && store.getState().connection.isConnected;
   if (!isServerFailure && !isServerTimeout) return;
   await outbox.updateEntries(matchEntries([entry]), (current) =>
-    recordFailedAttempt(current, failure.code, services.clock.getTime()),
+    applyTransientFailure(current, failure.code, services.clock.getTime()),
   );
 }

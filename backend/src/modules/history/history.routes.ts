@@ -2,7 +2,7 @@ import { defineRoute } from '../../core/route.js';
 import { organizationParamsSchema } from '../../core/validation.js';
 import { requireMember } from '../organizations/access.service.js';
 import { readHistoryPage } from './history.service.js';
-import { historyPageSchema, historyQuerySchema } from './history.validation.js';
+import { historyPageSchema, jobHistoryQuerySchema } from './history.validation.js';
 
 export const historyRoutes = [
   defineRoute({
@@ -12,7 +12,7 @@ export const historyRoutes = [
     summary: 'Search and page through finished jobs, newest first',
     authentication: 'token',
     params: organizationParamsSchema,
-    query: historyQuerySchema,
+    query: jobHistoryQuerySchema,
     status: 200,
     result: historyPageSchema,
     async handle({ context, caller, params: { orgId }, query }) {

@@ -12,7 +12,7 @@ export const formatHistoryCursor = ({ completedAt, id }: Job) => `${completedAt}
 
 const createListSchema = (separator: string) => z.string().transform((text) => text.split(separator).filter(Boolean));
 
-export const historyQuerySchema = z.object({
+export const jobHistoryQuerySchema = z.object({
   search: createTextSchema('MAX_SEARCH_LENGTH')
     .optional()
     .describe('Part of a job number, customer name, phone, bike, address or note. Case and accents are ignored.'),
@@ -34,5 +34,5 @@ export const historyPageSchema = z
   .object({ jobs: z.array(jobSchema), nextCursor: z.string().nullable().describe('Null on the last page.') })
   .meta({ id: 'HistoryPage' });
 
-export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+export type HistoryQuery = z.infer<typeof jobHistoryQuerySchema>;
 export type HistoryPage = z.infer<typeof historyPageSchema>;

@@ -5,8 +5,8 @@ import {
   formatDateTime,
   formatDay,
   formatRelativeDay,
-  formatTime,
   formatRelativeTime,
+  formatTime,
   formatWeekday,
 } from './dateFormat';
 

@@ -5,7 +5,7 @@ const NOW = new Date(2027, 2, 8, 12);
 
 const getDay = (dayOffset: number) => new Date(2027, 2, 8 + dayOffset).getTime();
 const getIsoTime = (dayOffset: number, hour = 9) => new Date(2027, 2, 8 + dayOffset, hour).toISOString();
-const listBusyDays = (days) => days.filter(({ jobCount }) => jobCount > 0);
+const listDaysWithJobs = (days) => days.filter(({ jobCount }) => jobCount > 0);
 
 test('the workload covers today and the 13 days after it', () => {
   const { totals } = buildWorkload([], [], NOW);
@@ -26,7 +26,7 @@ test('a job counts for its mechanic on its collection day and its drop-off day',
 
   const [mechanic] = buildWorkload([job], [buildMember()], NOW).mechanics;
 
-  expect(listBusyDays(mechanic.days)).toEqual([
+  expect(listDaysWithJobs(mechanic.days)).toEqual([
     { day: getDay(0), jobCount: 1 },
     { day: getDay(13), jobCount: 1 },
   ]);
@@ -35,7 +35,7 @@ test('a job counts for its mechanic on its collection day and its drop-off day',
 test('a job with both events on one day counts once', () => {
   const job = buildJob({ collectionAt: getIsoTime(1), dropoffAt: getIsoTime(1, 17) });
 
-  expect(listBusyDays(buildWorkload([job], [], NOW).totals)).toEqual([{ day: getDay(1), jobCount: 1 }]);
+  expect(listDaysWithJobs(buildWorkload([job], [], NOW).totals)).toEqual([{ day: getDay(1), jobCount: 1 }]);
 });
 
 test('overdue, later and undated jobs count only as open jobs', () => {
@@ -44,7 +44,7 @@ test('overdue, later and undated jobs count only as open jobs', () => {
   const [unassigned] = buildWorkload(jobs, [], NOW).mechanics;
 
   expect(unassigned.openJobCount).toBe(3);
-  expect(listBusyDays(unassigned.days)).toEqual([]);
+  expect(listDaysWithJobs(unassigned.days)).toEqual([]);
 });
 
 test("a day lists one mechanic's jobs in the order of that day's events", () => {

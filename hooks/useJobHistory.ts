@@ -13,7 +13,7 @@ const SEARCH_DEBOUNCE_MS = 300;
 interface JobHistory {
   jobs: FinishedJob[];
   hasMore: boolean;
-  /** True while the server's answer can still add to `jobs`. */
+  /** True while the server's response can still add to `jobs`. */
   isLoading: boolean;
   /** Set when the last request failed, so that older jobs can be missing. */
   errorCode: string | undefined;
@@ -61,7 +61,7 @@ export function useJobHistory(filter: HistoryFilter, pageSize: number): JobHisto
   const hasMore = matchingJobs.length > jobs.length || (hasNextPage && !isDebouncing);
 
   function loadMore() {
-    // Counting full pages makes a repeated call harmless while a page is on its way.
+    // Counting full pages makes the call idempotent while a page request is in flight.
     if (hasMore) setPaging({ filter, pageCount: Math.max(Math.floor(jobs.length / pageSize), pages?.length ?? 0) + 1 });
   }
 

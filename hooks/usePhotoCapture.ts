@@ -27,7 +27,7 @@ export function usePhotoCapture(target: CaptureTarget, jobPhotos: readonly Media
   const [drafts, setDrafts] = useState<PhotoDraft[]>([]);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const [activity, setActivity] = useState<Activity | null>(null);
-  const isBusyRef = useRef(false);
+  const isRunningRef = useRef(false);
   const draftIds = new Set(drafts.map(({ mediaId }) => mediaId));
   const limit = getCaptureLimit(jobPhotos.filter(({ id }) => !draftIds.has(id)).length);
 
@@ -36,8 +36,8 @@ export function usePhotoCapture(target: CaptureTarget, jobPhotos: readonly Media
   useEffect(() => () => void reportRecovery(photoDrafts.queueRemainingDrafts().catch(() => [])), [photoDrafts]);
 
   async function runAction(nextActivity: Activity, action: () => Promise<boolean>, onError: () => void) {
-    if (isBusyRef.current) return false;
-    isBusyRef.current = true;
+    if (isRunningRef.current) return false;
+    isRunningRef.current = true;
     setActivity(nextActivity);
     try {
       return await action();
@@ -45,7 +45,7 @@ export function usePhotoCapture(target: CaptureTarget, jobPhotos: readonly Media
       onError();
       return false;
     } finally {
-      isBusyRef.current = false;
+      isRunningRef.current = false;
       setActivity(null);
     }
   }

@@ -9,15 +9,15 @@ import { useAsyncAction } from './useAsyncAction';
 
 function buildSignOutDialog(
   { outbox: { entries, notices }, drafts }: RootState,
-  hasTriedSync: boolean,
+  hasAttemptedSync: boolean,
 ): DialogRequest<'sync' | 'signOut'> {
   const unsentCount = countUnsentEntries(entries);
   const draftCount = Object.keys(drafts.notesByJobId).length;
   const discardButton = { label: 'Discard and sign out', value: 'signOut', isDestructive: true } as const;
   if (unsentCount > 0) {
     return {
-      title: `${formatCount(unsentCount, 'change')} ${hasTriedSync ? 'still not sent' : 'not sent yet'}`,
-      message: `Signing out deletes unsent work from this phone. ${hasTriedSync ? 'Sync status shows what is holding it up.' : 'Sync first to keep it.'}`,
+      title: `${formatCount(unsentCount, 'change')} ${hasAttemptedSync ? 'still not sent' : 'not sent yet'}`,
+      message: `Signing out deletes unsent work from this phone. ${hasAttemptedSync ? 'Sync status shows what is holding it up.' : 'Sync first to keep it.'}`,
       buttons: [discardButton, { label: 'Sync first', value: 'sync' }],
     };
   }
@@ -48,16 +48,16 @@ export function useSignOut() {
   const sessionManager = useSessionManager();
   const { store, sync } = useSession();
 
-  async function confirmSignOut({ hasTriedSync }: { hasTriedSync: boolean }): Promise<boolean> {
-    const choice = await dialogs.showDialog(buildSignOutDialog(store.getState(), hasTriedSync));
+  async function confirmSignOut({ hasAttemptedSync }: { hasAttemptedSync: boolean }): Promise<boolean> {
+    const choice = await dialogs.showDialog(buildSignOutDialog(store.getState(), hasAttemptedSync));
     if (choice !== 'sync') return choice === 'signOut';
     await sync.syncNow();
-    return confirmSignOut({ hasTriedSync: true });
+    return confirmSignOut({ hasAttemptedSync: true });
   }
 
   const [signOut, isSigningOut] = useAsyncAction(async () => {
     try {
-      if (await confirmSignOut({ hasTriedSync: false })) await sessionManager.signOut();
+      if (await confirmSignOut({ hasAttemptedSync: false })) await sessionManager.signOut();
     } catch {
       showToast({ variant: 'error', message: 'Signing out did not finish. Try again.' });
     }

@@ -16,7 +16,7 @@ import type { StackScreenProps } from '../navigation/routes';
 export function CustomerImportScreen({ navigation }: StackScreenProps<'CustomerImport'>) {
   const organization = useOrganization();
   const { state, chooseFile, submitMapping, pendingRequest } = useCustomerImport();
-  const isBusy = pendingRequest !== undefined;
+  const isRequestPending = pendingRequest !== undefined;
 
   function renderAction() {
     switch (state.step) {
@@ -26,7 +26,8 @@ export function CustomerImportScreen({ navigation }: StackScreenProps<'CustomerI
         return <Button label="Reading the file" isLoading />;
       case 'review': {
         const { newCount, mapping } = state.report;
-        if (isBusy) return <Button label={pendingRequest.dryRun ? 'Updating the preview' : 'Importing'} isLoading />;
+        if (isRequestPending)
+          return <Button label={pendingRequest.dryRun ? 'Updating the preview' : 'Importing'} isLoading />;
         if (newCount === 0) return <Button label="Nobody new to import" disabled />;
         return (
           <Button
@@ -63,7 +64,7 @@ export function CustomerImportScreen({ navigation }: StackScreenProps<'CustomerI
         <ImportReview
           fileName={state.document.name}
           report={state.report}
-          disabled={isBusy}
+          disabled={isRequestPending}
           onChangeFile={chooseFile}
           onChangeMapping={(mapping) => submitMapping(mapping, { dryRun: true })}
         />

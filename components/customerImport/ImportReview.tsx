@@ -8,8 +8,8 @@ import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
 import { EncodingCheck } from './EncodingCheck';
 import { ImportCounts } from './ImportCounts';
+import { ImportReportSection } from './ImportReportSection';
 import { MappingGroup } from './MappingGroup';
-import { ReportSection } from './ReportSection';
 import { SkippedSections } from './SkippedSections';
 
 interface ImportReviewProps {
@@ -48,7 +48,7 @@ export function ImportReview({ fileName, report, disabled, onChangeFile, onChang
       <EncodingCheck samples={report.encodingSamples} />
       <SectionLabel title="Columns" />
       <MappingGroup columns={report.columns} mapping={report.mapping} disabled={disabled} onChange={onChangeMapping} />
-      <ReportSection
+      <ImportReportSection
         title="Preview"
         icon="person"
         iconColor="success"

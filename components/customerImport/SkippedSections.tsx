@@ -1,7 +1,7 @@
 import { describeProblem, IMPORT_FIELD_LABELS } from '../../domain/customerImport';
 import type { CustomerImportReport } from '../../types/api.generated';
 import { Banner } from '../ui/Banner';
-import { ReportSection } from './ReportSection';
+import { ImportReportSection } from './ImportReportSection';
 
 interface SkippedSectionsProps {
   report: CustomerImportReport;
@@ -11,7 +11,7 @@ interface SkippedSectionsProps {
 export function SkippedSections({ report }: SkippedSectionsProps) {
   return (
     <>
-      <ReportSection
+      <ImportReportSection
         title="Problem rows, skipped"
         icon="alert-circle"
         iconColor="danger"
@@ -24,14 +24,14 @@ export function SkippedSections({ report }: SkippedSectionsProps) {
       {report.problemCount > 0 && (
         <Banner variant="info" message="You can fix these rows and import the file again. Nobody is added twice." />
       )}
-      <ReportSection
+      <ImportReportSection
         title="Duplicates, skipped"
         icon="copy"
         iconColor="info"
         totalCount={report.duplicateCount}
         rows={report.duplicates.map(({ rowNumber, name }) => ({ title: name, subtitle: `Row ${rowNumber}` }))}
       />
-      <ReportSection
+      <ImportReportSection
         title="Extra details, not saved"
         icon="remove-circle"
         iconColor="warning"

@@ -27,7 +27,7 @@ test('a field that another device changed is not sent', () => {
   expect(change.payload.changedFields).toEqual({ requirements: 'New tyres' });
 });
 
-test('items that another device added, renamed or ticked are left alone', () => {
+test('items that another device added, renamed or ticked are unchanged', () => {
   const serviceItems = [{ ...chainItem, title: 'Wax chain', done: true }, buildServiceItem({ title: 'Bleed brakes' })];
 
   expect(saveEdits({}, { jobs: [{ ...job, serviceItems }] })).toEqual([]);

@@ -32,20 +32,20 @@ export function resolveConflict(
 ): { rebasedEntry: UpdateEntry | null; notices: OverwriteNotice[] } {
   const { changedFields, baseValues } = entry.payload;
   const fields = listEditableFields(changedFields);
-  const keptFields = fields.filter((field) => matchesServer(field, baseValues, serverEntity));
+  const rebasedFields = fields.filter((field) => matchesServer(field, baseValues, serverEntity));
   const notices = fields
-    .filter((field) => !keptFields.includes(field) && !matchesServer(field, changedFields, serverEntity))
+    .filter((field) => !rebasedFields.includes(field) && !matchesServer(field, changedFields, serverEntity))
     .map((field): OverwriteNotice => ({
       ...getNoticeHeader(entry, field),
       entityType: entry.op === 'job.update' ? 'job' : 'customer',
       field,
       lostValues: pickFields(changedFields, [field]),
     }));
-  if (keptFields.length === 0) return { rebasedEntry: null, notices };
+  if (rebasedFields.length === 0) return { rebasedEntry: null, notices };
 
   const kept = {
-    changedFields: pickFields(changedFields, keptFields),
-    baseValues: pickFields(serverEntity, keptFields),
+    changedFields: pickFields(changedFields, rebasedFields),
+    baseValues: pickFields(serverEntity, rebasedFields),
   };
   const rebasedEntry: UpdateEntry =
     'version' in serverEntity

@@ -10,7 +10,7 @@ import {
   CREATED_AT,
 } from '../../tests/support/builders';
 import type { OutboxEntry } from './entries';
-import { getNextWakeDelayMs, applyTransientFailure, selectBatch, selectUpload, UNDO_WINDOW_MS } from './queue';
+import { applyTransientFailure, getNextWakeDelayMs, selectBatch, selectUpload, UNDO_WINDOW_MS } from './queue';
 
 const NOW = Date.parse(CREATED_AT);
 const [job, otherJob] = [buildJob(), buildJob()];

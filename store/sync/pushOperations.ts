@@ -5,7 +5,7 @@ import { toRequestFailure } from '../../services/api/requestFailure';
 import { postOperations } from '../../services/api/syncApi';
 import type { OperationResult } from '../../types/api.generated';
 import { matchEntries } from './Outbox';
-import { isRefusal, recordSendFailure } from './sendFailure';
+import { isPermanentFailure, recordSendFailure } from './sendFailure';
 import type { SyncContext } from './syncContext';
 
 /** Resolves to true when the entry needs no further request. A notice is stored before its entry changes. */
@@ -56,10 +56,10 @@ async function pushBatch(context: SyncContext, batch: OperationEntry[], signal: 
     return true;
   } catch (error) {
     const failure = toRequestFailure(error);
-    // A refusal of the whole request does not say which entry caused it.
-    if (isRefusal(failure) && batch.length > 1) return pushBatch(context, [firstEntry], signal);
+    // A rejection of the whole request does not say which entry caused it.
+    if (isPermanentFailure(failure) && batch.length > 1) return pushBatch(context, [firstEntry], signal);
     await recordSendFailure(context, firstEntry, failure);
-    return isRefusal(failure) && failure.code !== 'NOT_A_MEMBER';
+    return isPermanentFailure(failure) && failure.code !== 'NOT_A_MEMBER';
   }
 }
 

@@ -8,7 +8,7 @@ import type { SyncContext } from './syncContext';
 const NON_REFUSAL_STATUSES = [401, 408, 429];
 
 /** True when repeating the request cannot succeed. A 4xx from a proxy or a captive portal says nothing about that. */
-export function isRefusal({ code, status }: RequestFailure): boolean {
+export function isPermanentFailure({ code, status }: RequestFailure): boolean {
   if (status === null || code === 'UNEXPECTED_RESPONSE') return false;
   return status >= 400 && status < 500 && !NON_REFUSAL_STATUSES.includes(status);
 }
@@ -19,7 +19,7 @@ export async function recordSendFailure(
   entry: OutboxEntry,
   failure: RequestFailure,
 ): Promise<void> {
-  if (isRefusal(failure)) return outbox.rejectEntry(entry, failure.code);
+  if (isPermanentFailure(failure)) return outbox.rejectEntry(entry, failure.code);
 
   const isServerFailure = failure.status !== null && failure.status !== 401;
   const isServerTimeout =

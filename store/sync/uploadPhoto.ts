@@ -2,7 +2,7 @@ import { selectUpload } from '../../domain/outbox/queue';
 import { toRequestFailure } from '../../services/api/requestFailure';
 import { postPhoto } from '../../services/api/syncApi';
 import { clearUploadProgress, setUploadProgress } from '../slices/connection';
-import { isRefusal, recordSendFailure } from './sendFailure';
+import { isPermanentFailure, recordSendFailure } from './sendFailure';
 import type { SyncContext } from './syncContext';
 
 /** Uploads the organization's next due photo. Resolves to true when the queue can continue. */
@@ -30,7 +30,7 @@ export async function uploadNextPhoto(context: SyncContext, orgId: string, signa
   } catch (error) {
     const failure = toRequestFailure(error);
     await recordSendFailure(context, entry, failure);
-    return isRefusal(failure);
+    return isPermanentFailure(failure);
   } finally {
     isInFlight = false;
     store.dispatch(clearUploadProgress(mediaId));

@@ -5,7 +5,7 @@ const MAX_READABLE_BYTES = 2 * 1024 * 1024;
 
 type StorageOperation = 'read' | 'write' | 'remove';
 
-/** AsyncStorage at its least forgiving: values pass through UTF-8, and a call can fail between any two keys. */
+/** The worst case of AsyncStorage: values pass through UTF-8, and a call can fail between any two keys. */
 export class MemoryStorage implements KeyValueStorage {
   /** Called for each key of each call. When it returns true, the call rejects and its earlier keys stay changed. */
   shouldFail: (operation: StorageOperation, key: string) => boolean = () => false;

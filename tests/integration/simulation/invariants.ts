@@ -24,7 +24,7 @@ const listAppliedChanges = (run: RunResult, op: OutboxEntry['op']) =>
   run.savedChanges.filter((saved) => saved.entry.op === op && countApplications(run, saved) > 0);
 
 /** Returns each field of an update that has no overwrite notice, or undefined for another operation. */
-function listKeptWrites({ device, entry, operationIds }: SavedChange) {
+function listAppliedWrites({ device, entry, operationIds }: SavedChange) {
   if (entry.op !== 'job.update' && entry.op !== 'customer.update') return undefined;
   const { changedFields, baseValues }: Record<'changedFields' | 'baseValues', FieldValues> = entry.payload;
   const noticeIds = new Set(device.notices.map(({ id }) => id));
@@ -65,7 +65,7 @@ export function expectOneOutcomePerChange(run: RunResult): void {
     if (entry.op === 'media.upload' && !job) continue;
 
     const appliedCount = (job && countAppendedRows(saved, job)) ?? countApplications(run, saved);
-    const isShownAsUnsaved = flaggedChanges.includes(saved) || listKeptWrites(saved)?.length === 0;
+    const isShownAsUnsaved = flaggedChanges.includes(saved) || listAppliedWrites(saved)?.length === 0;
     expect({ entry, appliedCount }).toEqual({ entry, appliedCount: isShownAsUnsaved ? 0 : 1 });
   }
 }
@@ -73,7 +73,7 @@ export function expectOneOutcomePerChange(run: RunResult): void {
 /** The writes to a field that got no notice form one chain: each replaced the value that its author saw. */
 export function expectNoSilentOverwrite(run: RunResult): void {
   const updates = [...listAppliedChanges(run, 'job.update'), ...listAppliedChanges(run, 'customer.update')];
-  const writes = updates.flatMap((saved) => listKeptWrites(saved) ?? []);
+  const writes = updates.flatMap((saved) => listAppliedWrites(saved) ?? []);
   const entities: (FieldValues & { id: string })[] = [...run.snapshot.jobs, ...run.snapshot.customers];
   for (const { entityId, field } of writes) {
     const entity = entities.find(({ id }) => id === entityId);

@@ -23,7 +23,7 @@ async function listOperationResults(orgId: string) {
   return (rows as { result: OperationResult }[]).map(({ result }) => result);
 }
 
-const syncGuarantee = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+const syncInvariantsProperty = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
   const workshop = await Workshop.create(BACKEND_URL);
   const users = [
     workshop.manager,
@@ -45,5 +45,5 @@ const syncGuarantee = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
 
 // A seed fixes the steps and faults but not the order of concurrent requests, which makes shrinking unreliable.
 test.each(SEEDS)('three devices lose, repeat and silently overwrite nothing with seed %i', (seed) =>
-  fc.assert(syncGuarantee, { seed, numRuns: 1, unbiased: true, endOnFailure: true }),
+  fc.assert(syncInvariantsProperty, { seed, numRuns: 1, unbiased: true, endOnFailure: true }),
 );

@@ -29,14 +29,14 @@ export interface SkippedRow {
 /** The fields of a record as a file holds them. */
 type RawFields<Fields> = Partial<Record<keyof Fields, string | number | null>>;
 
-const cleanText = (value?: string | number | null) =>
+const normalizeFieldText = (value?: string | number | null) =>
   String(value ?? '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
 /** Removes a spreadsheet's number format: "10,117" and "10117.0" give "10117". */
-const cleanNumeral = (value?: string | number | null) =>
-  cleanText(value)
+const stripNumberFormat = (value?: string | number | null) =>
+  normalizeFieldText(value)
     .replace(/^(\d{1,2})[.,](\d{3})$/, '$1$2')
     .replace(/^(\d+)[.,]0+$/, '$1');
 
@@ -46,21 +46,21 @@ const exceedsLengthLimit = (texts: string[]) => texts.join('').length > LIMITS.M
 const parseDecimal = (text: string) => (DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : NaN);
 
 function parseCoordinates(fields: RawFields<Coordinates>): Coordinates | undefined {
-  const lat = parseDecimal(cleanText(fields.lat));
-  const lng = parseDecimal(cleanText(fields.lng));
+  const lat = parseDecimal(normalizeFieldText(fields.lat));
+  const lng = parseDecimal(normalizeFieldText(fields.lng));
   const isPlaceholder = lat === 0 && lng === 0;
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && !isPlaceholder ? { lat, lng } : undefined;
 }
 
 export function parsePoint(fields: RawFields<PointRecord>): PointRecord | SkippedRow {
   const coordinates = parseCoordinates(fields);
-  const [number, embeddedUnit] = splitNumberAndUnit(cleanNumeral(fields.number));
-  const street = cleanText(fields.street);
-  const unit = cleanText(fields.unit) || embeddedUnit;
-  const region = cleanText(fields.region);
-  const postcode = cleanNumeral(fields.postcode);
+  const [number, embeddedUnit] = splitNumberAndUnit(stripNumberFormat(fields.number));
+  const street = normalizeFieldText(fields.street);
+  const unit = normalizeFieldText(fields.unit) || embeddedUnit;
+  const region = normalizeFieldText(fields.region);
+  const postcode = stripNumberFormat(fields.postcode);
   // Some sources fill the city with a numeric code, which no typed address can match.
-  const city = cleanText(fields.city).replace(/^\d+$/, '');
+  const city = normalizeFieldText(fields.city).replace(/^\d+$/, '');
 
   if (!coordinates) return { skipReason: 'invalid coordinates' };
   if (!/\p{L}/u.test(street)) return { skipReason: 'no street name' };
@@ -72,9 +72,9 @@ export function parsePoint(fields: RawFields<PointRecord>): PointRecord | Skippe
 
 export function parsePostcode(fields: RawFields<PostcodeRecord>): PostcodeRecord | SkippedRow {
   const coordinates = parseCoordinates(fields);
-  const postcode = cleanNumeral(fields.postcode);
-  const countryCode = cleanText(fields.countryCode).toUpperCase();
-  const city = cleanText(fields.city);
+  const postcode = stripNumberFormat(fields.postcode);
+  const countryCode = normalizeFieldText(fields.countryCode).toUpperCase();
+  const city = normalizeFieldText(fields.city);
 
   if (!coordinates) return { skipReason: 'invalid coordinates' };
   if (postcode === '') return { skipReason: 'no postcode' };

@@ -20,65 +20,65 @@ afterEach(() => {
   vi.useRealTimers();
 });
 
-const submitCorrectGuess = (overrides = {}) => limiter.runAttempt({ ...ATTEMPT, ...overrides }, async () => 'granted');
-const submitWrongGuess = (overrides = {}) => limiter.runAttempt({ ...ATTEMPT, ...overrides }, async () => undefined);
+const submitValidSecret = (overrides = {}) => limiter.runAttempt({ ...ATTEMPT, ...overrides }, async () => 'granted');
+const submitInvalidSecret = (overrides = {}) => limiter.runAttempt({ ...ATTEMPT, ...overrides }, async () => undefined);
 
 async function repeatCall(callCount, call) {
   for (let index = 0; index < callCount; index++) await Promise.allSettled([call(index)]);
 }
 
 test('an account below its limit is allowed', async () => {
-  await repeatCall(MAX_FAILURES_PER_ACCOUNT - 1, () => submitWrongGuess());
+  await repeatCall(MAX_FAILURES_PER_ACCOUNT - 1, () => submitInvalidSecret());
 
-  await expect(submitCorrectGuess()).resolves.toBe('granted');
+  await expect(submitValidSecret()).resolves.toBe('granted');
 });
 
 test('an account at its limit is refused from any address', async () => {
-  await repeatCall(MAX_FAILURES_PER_ACCOUNT, () => submitWrongGuess());
+  await repeatCall(MAX_FAILURES_PER_ACCOUNT, () => submitInvalidSecret());
 
-  await expect(submitCorrectGuess({ ipAddress: '192.0.2.2' })).rejects.toMatchObject(RATE_LIMITED);
+  await expect(submitValidSecret({ ipAddress: '192.0.2.2' })).rejects.toMatchObject(RATE_LIMITED);
 });
 
 test('an address at its limit is refused for any account', async () => {
-  await repeatCall(MAX_FAILURES_PER_ADDRESS, (index) => submitWrongGuess({ account: `user${index}@example.com` }));
+  await repeatCall(MAX_FAILURES_PER_ADDRESS, (index) => submitInvalidSecret({ account: `user${index}@example.com` }));
 
-  await expect(submitCorrectGuess()).rejects.toMatchObject(RATE_LIMITED);
+  await expect(submitValidSecret()).rejects.toMatchObject(RATE_LIMITED);
 });
 
 test('the addresses of one IPv6 subnet share a limit', async () => {
   await repeatCall(MAX_FAILURES_PER_ADDRESS, (index) =>
-    submitWrongGuess({ account: `user${index}@example.com`, ipAddress: `2001:db8::${index}` }),
+    submitInvalidSecret({ account: `user${index}@example.com`, ipAddress: `2001:db8::${index}` }),
   );
 
-  await expect(submitCorrectGuess({ ipAddress: '2001:db8::ffff' })).rejects.toMatchObject(RATE_LIMITED);
+  await expect(submitValidSecret({ ipAddress: '2001:db8::ffff' })).rejects.toMatchObject(RATE_LIMITED);
 });
 
 test("one account's failures never block another account at the same address", async () => {
-  await repeatCall(MAX_FAILURES_PER_ADDRESS, () => submitWrongGuess());
+  await repeatCall(MAX_FAILURES_PER_ADDRESS, () => submitInvalidSecret());
 
-  await expect(submitCorrectGuess({ account: 'sam@example.com' })).resolves.toBe('granted');
+  await expect(submitValidSecret({ account: 'sam@example.com' })).resolves.toBe('granted');
 });
 
 test('failed sign-ins do not block recovery', async () => {
-  await repeatCall(MAX_FAILURES_PER_ACCOUNT, () => submitWrongGuess());
+  await repeatCall(MAX_FAILURES_PER_ACCOUNT, () => submitInvalidSecret());
 
-  await expect(submitCorrectGuess({ action: 'recover' })).resolves.toBe('granted');
+  await expect(submitValidSecret({ action: 'recover' })).resolves.toBe('granted');
 });
 
 test('successful attempts do not count', async () => {
-  await repeatCall(MAX_FAILURES_PER_ADDRESS, () => submitCorrectGuess());
+  await repeatCall(MAX_FAILURES_PER_ADDRESS, () => submitValidSecret());
 
-  await expect(submitCorrectGuess()).resolves.toBe('granted');
+  await expect(submitValidSecret()).resolves.toBe('granted');
 });
 
 test('server errors do not count', async () => {
   const verify = vi.fn().mockRejectedValue(new Error('connection lost'));
   await repeatCall(MAX_FAILURES_PER_ACCOUNT, () => limiter.runAttempt(ATTEMPT, verify));
 
-  await expect(submitCorrectGuess()).resolves.toBe('granted');
+  await expect(submitValidSecret()).resolves.toBe('granted');
 });
 
-test('exactly the allowed number of concurrent guesses is verified', async () => {
+test('exactly the allowed number of concurrent attempts is verified', async () => {
   const verify = vi.fn().mockResolvedValue(undefined);
 
   await Promise.allSettled(Array.from({ length: 50 }, () => limiter.runAttempt(ATTEMPT, verify)));
@@ -87,15 +87,15 @@ test('exactly the allowed number of concurrent guesses is verified', async () =>
 });
 
 test('failures expire after the window', async () => {
-  await repeatCall(MAX_FAILURES_PER_ACCOUNT, () => submitWrongGuess());
+  await repeatCall(MAX_FAILURES_PER_ACCOUNT, () => submitInvalidSecret());
 
   vi.advanceTimersByTime(FAILURE_WINDOW_MINUTES * 60_000);
 
-  await expect(submitCorrectGuess()).resolves.toBe('granted');
+  await expect(submitValidSecret()).resolves.toBe('granted');
 });
 
 test('instances share no state', async () => {
-  await repeatCall(MAX_FAILURES_PER_ACCOUNT, () => submitWrongGuess());
+  await repeatCall(MAX_FAILURES_PER_ACCOUNT, () => submitInvalidSecret());
 
   await expect(new AttemptLimiter().runAttempt(ATTEMPT, async () => 'granted')).resolves.toBe('granted');
 });

@@ -14,10 +14,10 @@ interface Attempt {
   ipAddress: string | undefined;
 }
 
-/** Resolves to undefined for a wrong guess. */
-type VerifyGuess<Result> = () => Promise<Result | undefined>;
+/** Resolves to undefined for an invalid secret. */
+type VerifySecret<Result> = () => Promise<Result | undefined>;
 
-/** Counts failed guesses of a secret for each action, by account and by IP address. */
+/** Counts failed verifications of a secret for each action, by account and by IP address. */
 export class AttemptLimiter {
   private readonly store = new MemoryStore();
 
@@ -26,7 +26,7 @@ export class AttemptLimiter {
   }
 
   /** Runs `verify`, or throws RATE_LIMITED when the IP address or the account is at its limit. */
-  runAttempt<Result>(attempt: Attempt, verify: VerifyGuess<Result>): Promise<Result | undefined> {
+  runAttempt<Result>(attempt: Attempt, verify: VerifySecret<Result>): Promise<Result | undefined> {
     const { action, account, ipAddress = '' } = attempt;
     // The address comes first, so that a blocked address cannot add account keys to the store.
     return this.enforceLimit(`${action}/address/${ipKeyGenerator(ipAddress)}`, MAX_FAILURES_PER_ADDRESS, () =>
@@ -38,19 +38,19 @@ export class AttemptLimiter {
     this.store.shutdown();
   }
 
-  /** An attempt counts while it runs, so that concurrent guesses cannot exceed `limit`. */
-  private async enforceLimit<Result>(key: string, limit: number, verify: VerifyGuess<Result>) {
+  /** An attempt counts while it runs, so that concurrent attempts cannot exceed `limit`. */
+  private async enforceLimit<Result>(key: string, limit: number, verify: VerifySecret<Result>) {
     const { totalHits } = await this.store.increment(key);
-    let isWrongGuess = false;
+    let isFailedAttempt = false;
     try {
       if (totalHits > limit) {
         throw new ApiError('RATE_LIMITED', `${limit} attempts failed in ${FAILURE_WINDOW_MINUTES} minutes`, { limit });
       }
       const result = await verify();
-      isWrongGuess = result === undefined;
+      isFailedAttempt = result === undefined;
       return result;
     } finally {
-      if (!isWrongGuess) await this.store.decrement(key);
+      if (!isFailedAttempt) await this.store.decrement(key);
     }
   }
 }

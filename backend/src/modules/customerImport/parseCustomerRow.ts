@@ -23,7 +23,7 @@ const LETTER_OR_DIGIT = /[\p{L}\d]/u;
 const INVALID_CHARACTER = /[\p{Cc}\uFFFD]/u;
 
 /** Composes accents, and reduces each run of white space to one line break or one space. */
-function cleanText(text: string): string {
+function normalizeCellText(text: string): string {
   return text
     .normalize()
     .replaceAll(/[\s\0]+/g, (spaces) => (/[\r\n]/.test(spaces) ? '\n' : ' '))
@@ -57,7 +57,7 @@ function readValues(row: SheetRow, sheet: Sheet, mapping: ColumnMapping, field: 
   const cells = mapping[field]
     .map((index) => {
       const text = removeTextPrefix(row.cells[index] ?? '');
-      return { text: sheet.isOwnExport ? text : cleanText(text), kind: sheet.columns[index]?.kind };
+      return { text: sheet.isOwnExport ? text : normalizeCellText(text), kind: sheet.columns[index]?.kind };
     })
     .filter((cell) => cell.text !== '');
   if (sheet.isOwnExport && cells.length === 1) return cells.map((cell) => cell.text);
@@ -83,22 +83,23 @@ export function parseCustomerRow(row: SheetRow, sheet: Sheet, mapping: ColumnMap
   const { rowNumber, cells } = row;
   const omittedValues: OmittedValue[] = [];
   const texts = { name: '', phone: '', email: '', address: '', lat: '', lng: '' };
-  const reportProblem = (field: Field | null, reason: ImportProblem['reason']) => ({
+  const buildProblemResult = (field: Field | null, reason: ImportProblem['reason']) => ({
     problem: { rowNumber, field, reason, value: (field && texts[field]) || cells.filter(Boolean).join(', ') },
   });
 
-  if (cells.slice(sheet.columns.length).some(Boolean)) return reportProblem(null, 'EXTRA_CELLS');
+  if (cells.slice(sheet.columns.length).some(Boolean)) return buildProblemResult(null, 'EXTRA_CELLS');
   for (const field of Object.keys(texts) as Field[]) {
     const [text = '', ...extraValues] = readValues(row, sheet, mapping, field);
     texts[field] = text;
-    if (INVALID_CHARACTER.test(text) && !sheet.isOwnExport) return reportProblem(field, 'INVALID_CHARACTER');
+    if (INVALID_CHARACTER.test(text) && !sheet.isOwnExport) return buildProblemResult(field, 'INVALID_CHARACTER');
     if (extraValues.length > 0) omittedValues.push({ rowNumber, field, value: extraValues.join(', ') });
   }
 
   const isSummaryRow = SUMMARY_LABEL.test(cells.find(Boolean) ?? '') && !sheet.isOwnExport;
-  if (isSummaryRow) return reportProblem(null, 'SUMMARY_ROW');
-  if (SCIENTIFIC_NOTATION.test(texts.phone)) return reportProblem('phone', 'ROUNDED_PHONE');
-  if ((texts.lat === '') !== (texts.lng === '')) return reportProblem(texts.lat ? 'lng' : 'lat', 'INVALID_COORDINATES');
+  if (isSummaryRow) return buildProblemResult(null, 'SUMMARY_ROW');
+  if (SCIENTIFIC_NOTATION.test(texts.phone)) return buildProblemResult('phone', 'ROUNDED_PHONE');
+  if ((texts.lat === '') !== (texts.lng === ''))
+    return buildProblemResult(texts.lat ? 'lng' : 'lat', 'INVALID_COORDINATES');
 
   const result = customerFieldsSchema.safeParse({
     ...texts,
@@ -109,5 +110,5 @@ export function parseCustomerRow(row: SheetRow, sheet: Sheet, mapping: ColumnMap
   if (result.success) return { rowNumber, fields: result.data, omittedValues };
   const issue = result.error.issues[0]!;
   const field = issue.path[0] as Field;
-  return reportProblem(field, getIssueReason(field, issue));
+  return buildProblemResult(field, getIssueReason(field, issue));
 }

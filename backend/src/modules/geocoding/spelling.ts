@@ -22,7 +22,7 @@ const listSpellings = (text: string) => uniq([text, expandCompoundName(text)]);
 const listWordSplits = (text: string) =>
   Array.from({ length: text.length - 1 }, (_, index) => [text.slice(0, index + 1), text.slice(index + 1)]);
 
-const isOneEditApart = (first: string, second: string) =>
+const hasEditDistanceOne = (first: string, second: string) =>
   Math.abs(first.length - second.length) <= 1 && measureEditDistance(first, second).steps === 1;
 
 /**
@@ -49,7 +49,7 @@ export async function listCorrections(database: Queryable, words: Word[]): Promi
       words.toSpliced(index, wordCount, ...texts.map((newText) => ({ text: newText, segmentIndex })));
     const spellings = text.length > 1 ? listSpellings(text) : [];
     const similarWords = [...knownWords].filter((knownWord) =>
-      spellings.some((spelling) => isOneEditApart(spelling, knownWord)),
+      spellings.some((spelling) => hasEditDistanceOne(spelling, knownWord)),
     );
     const wordSplits = listWordSplits(text).filter((parts) => parts.every((part) => knownWords.has(part)));
     return [

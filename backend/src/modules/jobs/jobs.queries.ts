@@ -7,7 +7,7 @@ import { jobs } from './jobs.tables.js';
 import type { Job } from './jobs.validation.js';
 
 /** The format of `Date.toISOString`, whatever the session's time zone. */
-const formatTime = (column: string) => `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const buildIsoTimeSql = (column: string) => `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 const selectChildren = (table: string, order: string, columns: string) => `array_to_json(ARRAY(
   SELECT child FROM (
@@ -15,21 +15,21 @@ const selectChildren = (table: string, order: string, columns: string) => `array
   ) child
 ))`;
 
-const SERVICE_ITEM_COLUMNS = `title, done, position, done_by AS "doneBy", ${formatTime('done_at')} AS "doneAt"`;
-const NOTE_COLUMNS = `author_id AS "authorId", kind, body, ${formatTime('created_at')} AS "createdAt"`;
+const SERVICE_ITEM_COLUMNS = `title, done, position, done_by AS "doneBy", ${buildIsoTimeSql('done_at')} AS "doneAt"`;
+const NOTE_COLUMNS = `author_id AS "authorId", kind, body, ${buildIsoTimeSql('created_at')} AS "createdAt"`;
 const MEDIA_COLUMNS = `uploader_id AS "uploaderId", storage_key AS "storageKey", caption, width, height,
-  'done' AS "uploadState", ${formatTime('created_at')} AS "createdAt"`;
-const STATUS_EVENT_COLUMNS = `"from", "to", by_user_id AS "byUserId", ${formatTime('"at"')} AS "at", superseded`;
+  'done' AS "uploadState", ${buildIsoTimeSql('created_at')} AS "createdAt"`;
+const STATUS_EVENT_COLUMNS = `"from", "to", by_user_id AS "byUserId", ${buildIsoTimeSql('"at"')} AS "at", superseded`;
 
 /** The properties of `Job`, selected from a row of `jobs`. */
 const JOB_COLUMNS = sql.raw(`
   id, org_id AS "orgId", number, customer_id AS "customerId", bike, address, lat, lng,
-  ${formatTime('collection_at')} AS "collectionAt",
-  ${formatTime('dropoff_at')} AS "dropoffAt",
+  ${buildIsoTimeSql('collection_at')} AS "collectionAt",
+  ${buildIsoTimeSql('dropoff_at')} AS "dropoffAt",
   assigned_mechanic_id AS "assignedMechanicId", requirements, report, status, version,
-  ${formatTime('created_at')} AS "createdAt",
-  ${formatTime('updated_at')} AS "updatedAt",
-  ${formatTime('completed_at')} AS "completedAt",
+  ${buildIsoTimeSql('created_at')} AS "createdAt",
+  ${buildIsoTimeSql('updated_at')} AS "updatedAt",
+  ${buildIsoTimeSql('completed_at')} AS "completedAt",
   ${selectChildren('service_items', 'position', SERVICE_ITEM_COLUMNS)} AS "serviceItems",
   ${selectChildren('notes', 'created_at, sequence', NOTE_COLUMNS)} AS notes,
   ${selectChildren('media', 'created_at, id', MEDIA_COLUMNS)} AS media,

@@ -6,7 +6,7 @@ import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
 import type { ColorName } from '../ui/theme';
 
-interface ReportSectionProps {
+interface ImportReportSectionProps {
   title: string;
   icon: IconName;
   iconColor: ColorName;
@@ -15,7 +15,7 @@ interface ReportSectionProps {
   totalCount: number;
 }
 
-export function ReportSection({ title, icon, iconColor, rows, totalCount }: ReportSectionProps) {
+export function ImportReportSection({ title, icon, iconColor, rows, totalCount }: ImportReportSectionProps) {
   const { visibleItems: visibleRows, hasMore, showMore } = useIncrementalList(rows);
   if (rows.length === 0) return null;
 

@@ -36,11 +36,10 @@ test('overwrite notice', async ({ workshop, sample, openDevice }) => {
   await pressButtons(page, 'Save report');
   const payload = {
     jobId: job.id,
-    version: job.version,
     changedFields: { report: 'Fitted a new wheel.' },
     baseValues: { report: job.report },
   };
-  await workshop.applyOperations([{ op: 'job.update', payload }]);
+  await workshop.applyOperations([{ op: 'job.update', version: job.version, payload }]);
   await device.reconnectNetwork();
   await waitForText(page, 'was overwritten');
   await captureState(page, 'overwrite-toast');

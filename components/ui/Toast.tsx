@@ -94,7 +94,7 @@ function Toast({ id, variant, message, detail, action, durationMs = DEFAULT_DURA
           {message}
         </Text>
         {detail ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {detail}
           </Text>
         ) : null}

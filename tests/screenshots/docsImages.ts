@@ -67,7 +67,7 @@ test('overview', async ({ openDevice }) => {
   await strip.addScreenshot();
   await pressButtons(page, 'Back');
   await openTab(page, 'Map');
-  await pressButtons(page, 'Marker: Owen Gallagher');
+  await pressButtons(page, 'Marker: Theo Brandt');
   await strip.addScreenshot();
   await page.emulateMedia({ colorScheme: 'light' });
   await openTab(page, 'History');

@@ -38,7 +38,7 @@ const STATUS_BY_CODE = {
   DATABASE_UNAVAILABLE: 503,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_BY_CODE;
+type ErrorCode = keyof typeof STATUS_BY_CODE;
 
 const errorCodeSchema = z.enum(Object.keys(STATUS_BY_CODE) as ErrorCode[]).meta({ id: 'ErrorCode' });
 
@@ -53,7 +53,7 @@ export const errorBodySchema = z
   })
   .meta({ id: 'ErrorBody' });
 
-export type ErrorBody = z.infer<typeof errorBodySchema>;
+type ErrorBody = z.infer<typeof errorBodySchema>;
 
 export class ApiError extends Error {
   readonly status: number;

@@ -98,9 +98,13 @@ describe('the gallery', () => {
     expect(screen.UNSAFE_queryByType(Image)).not.toBeNull();
   });
 
-  test('mounts 12 of 200 photos, and opens the rest on their own screen', async () => {
+  test('mounts 12 of 200 photos', async () => {
     await openGallery(Array.from({ length: 200 }, () => buildPhoto()));
     expect(screen.UNSAFE_getAllByType(Image)).toHaveLength(12);
+  });
+
+  test('opens all 200 photos on their own screen', async () => {
+    await openGallery(Array.from({ length: 200 }, () => buildPhoto()));
 
     await pressButton('Show all 200');
 

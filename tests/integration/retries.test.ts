@@ -30,9 +30,14 @@ test.each([
   expect(device.entries).toMatchObject([{ state: 'pending', attempts: 1, lastError }]);
 });
 
-test('a missing connection counts no attempt, and the request is repeated without a network event', async () => {
+test('a missing connection counts no attempt', async () => {
   const { device } = await saveFailingNote(loseRequest);
+
   expect(device.entries).toMatchObject([{ state: 'pending', attempts: 0 }]);
+});
+
+test('a request that found no connection is repeated without a network event', async () => {
+  const { device } = await saveFailingNote(loseRequest);
   device.network.clearFaults();
 
   await device.advanceTime(5000);

@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/server/database';
+import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl, runQuery } from '../../dev/server/database';
 import { checkBackendPackages, runBackendCommand, spawnBackend, stopProcess } from '../../dev/server/processes';
 
 /** The state that backend instances share. */
@@ -22,13 +22,14 @@ export interface TestBackend {
   restart(): Promise<void>;
 }
 
-/** Creates a migrated database on the PostgreSQL server that DATABASE_URL names. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a migrated database on the PostgreSQL server that DATABASE_URL names, starting from `sqlDump` if given. */
+export async function createTemporaryDatabase(sqlDump?: string): Promise<TemporaryDatabase> {
   checkBackendPackages();
   const name = `spokeday_test_${randomBytes(8).toString('hex')}`;
   const url = getDatabaseUrl(name);
   const mediaDirectory = path.join(tmpdir(), name);
   await createDatabaseIfMissing(name);
+  if (sqlDump) await runQuery(name, sqlDump);
   await runBackendCommand(url, 'migrate');
   return {
     name,

@@ -169,7 +169,7 @@ describe('fields', () => {
 
     await pressButton('Add template Rebuild');
 
-    expect(screen.getByText('A job holds up to 200 service items.')).toBeOnTheScreen();
+    expect(screen.getByText('A checklist holds up to 200 items. Delete 1 item to make room.')).toBeOnTheScreen();
     expect(screen.getByText('1 item')).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,8 @@
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { LIMITS } from '../../constants/rules.generated';
 import type { JobFormInput } from '../../domain/booking/jobForm';
-import { formatCount } from '../../domain/text';
+import { getItemLimitMessage, listMissingTitles } from '../../domain/checklist';
 import type { Template } from '../../domain/types';
 import { TemplateChips } from '../templates/TemplateChips';
 import { Button } from '../ui/Button';
@@ -16,17 +15,14 @@ export function ServiceItemsSection() {
   const { fields, append, remove } = useFieldArray({ control, name: 'serviceItems' });
 
   function appendItems(titles: string[], options: Parameters<typeof append>[1]) {
-    const isWithinLimit = fields.length + titles.length <= LIMITS.MAX_SERVICE_ITEMS_PER_JOB;
+    const limitMessage = getItemLimitMessage(fields.length, titles.length);
     const items = titles.map((title) => ({ savedId: null, title }));
-    if (isWithinLimit) append(items, options);
-    else
-      showToast({ variant: 'error', message: `A job holds up to ${LIMITS.MAX_SERVICE_ITEMS_PER_JOB} service items.` });
+    if (limitMessage) showToast({ variant: 'error', message: limitMessage });
+    else append(items, options);
   }
 
-  function applyTemplate({ itemTitles }: Template) {
-    const currentTitles = new Set(getValues('serviceItems').map(({ title }) => title.trim()));
-    const missingTitles = itemTitles.filter((title) => !currentTitles.has(title));
-    appendItems(missingTitles, { shouldFocus: false });
+  function applyTemplate(template: Template) {
+    appendItems(listMissingTitles(template, getValues('serviceItems')), { shouldFocus: false });
   }
 
   const addBlankItem = () => appendItems([''], { focusName: `serviceItems.${fields.length}.title` });

@@ -1,9 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { desc, isNotNull, sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../core/bulkWrite.js';
 import { definePreparedQuery, type Queryable } from '../../core/database.js';
 import { ApiError } from '../../core/errors.js';
-import { jobs } from './jobs.tables.js';
+import { jobDocuments, jobs } from './jobs.tables.js';
 import type { Job } from './jobs.validation.js';
 
 /** The format of `Date.toISOString`, whatever the session's time zone. */
@@ -36,19 +36,32 @@ const JOB_COLUMNS = sql.raw(`
   ${selectChildren('status_events', 'position', STATUS_EVENT_COLUMNS)} AS "statusEvents"
 `);
 
-/** No index serves IS NOT DISTINCT FROM. With `=`, a plan for an average organization scans all of a large one's jobs. */
-const JOBS_BY_ID = sql`
-  SELECT ${JOB_COLUMNS} FROM jobs
-  WHERE org_id IS NOT DISTINCT FROM ${sql.placeholder('orgId')} AND ${matchAnyId(jobs.id, sql.placeholder('jobIds'))}
-  ORDER BY completed_at DESC, id DESC
-`;
+const JOB_JSON = sql`(SELECT row_to_json(job)::text FROM (SELECT ${JOB_COLUMNS}) job)`;
+const IS_FINISHED = isNotNull(jobs.completedAt);
+const STORED_JOB_JSON = sql`(SELECT json FROM ${jobDocuments} WHERE job_id = jobs.id AND ${IS_FINISHED})`;
+const HAS_REQUESTED_ID = matchAnyId(jobs.id, sql.placeholder('jobIds'));
 
+/** No index serves IS NOT DISTINCT FROM. With `=`, a plan for an average organization scans all of a large one's jobs. */
 const getJobsQuery = definePreparedQuery((database) =>
   database
-    .select({ json: sql<string>`row_to_json(job)::text` })
-    .from(sql`(${JOBS_BY_ID}) job`)
+    .select({ json: sql<string>`coalesce(${STORED_JOB_JSON}, ${JOB_JSON})` })
+    .from(jobs)
+    .where(sql`org_id IS NOT DISTINCT FROM ${sql.placeholder('orgId')} AND ${HAS_REQUESTED_ID}`)
+    .orderBy(desc(jobs.completedAt), desc(jobs.id))
     .prepare('serialized_jobs'),
 );
+
+const getRebuildQuery = definePreparedQuery((database) =>
+  database
+    .insert(jobDocuments)
+    .select(sql`SELECT id, ${JOB_JSON} FROM ${jobs} WHERE ${HAS_REQUESTED_ID} AND ${IS_FINISHED}`)
+    .onConflictDoUpdate({ target: jobDocuments.jobId, set: { json: sql`excluded.json` } })
+    .prepare('rebuild_job_documents'),
+);
+
+export async function rebuildJobDocuments(transaction: Queryable, jobIds: string[]): Promise<void> {
+  if (jobIds.length > 0) await getRebuildQuery(transaction).execute({ jobIds });
+}
 
 /** Returns the JSON text of each `Job`: open jobs first, then the most recently finished. */
 export async function listSerializedJobs(database: Queryable, orgId: string, jobIds: string[]): Promise<string[]> {

@@ -62,6 +62,15 @@ const createJobIdColumn = () =>
     .notNull()
     .references(() => jobs.id, { onDelete: 'cascade' });
 
+/**
+ * The JSON of each finished `Job`, rebuilt in the transaction that changes it. Finished jobs are most of a snapshot and
+ * rarely change. An open job, or one without a row, is built on read, so a migration that changes jobs empties this table.
+ */
+export const jobDocuments = pgTable('job_documents', {
+  jobId: createJobIdColumn().primaryKey(),
+  json: text().notNull(),
+});
+
 export const serviceItems = pgTable(
   'service_items',
   {

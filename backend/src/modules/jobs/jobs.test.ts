@@ -152,6 +152,23 @@ describe('status.change', () => {
     expect(await readJob()).toMatchObject({ status: 'in_progress', completedAt: null });
   });
 
+  test('a job that is finished again has its whole timeline', async () => {
+    await sendStatus('booked', 'cancelled');
+    await sendStatus('cancelled', 'in_progress');
+
+    await sendStatus('in_progress', 'cancelled');
+
+    expect((await readJob()).statusEvents).toHaveLength(3);
+  });
+
+  test('a finished job shows a note that is added later', async () => {
+    await sendStatus('booked', 'cancelled');
+
+    await client.sendOperation('note.create', buildNote({ body: 'Deposit refunded' }));
+
+    expect((await readJob()).notes).toMatchObject([{ body: 'Deposit refunded' }]);
+  });
+
   test('a mechanic cannot reopen a job', async () => {
     await sendStatus('booked', 'cancelled');
     const payload = { jobId: job.id, from: 'cancelled', to: 'in_progress' };

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../core/database.js';
+import { rebuildJobDocuments } from '../jobs/jobs.queries.js';
 import type { changeLog } from './sync.tables.js';
 
 /** The NOTIFY channel. The payload is the id of the organization that changed. */
@@ -10,9 +11,15 @@ const RETENTION_DAYS = 30;
 
 export type EntityChange = Pick<typeof changeLog.$inferSelect, 'entityType' | 'entityId'>;
 
-/** The caller must hold the organization lock, which makes sequence order equal commit order. */
+/**
+ * Publishes `changes` to the feed, after their rows are written. The caller must hold the organization lock, which
+ * makes sequence order equal commit order.
+ */
 export async function appendChanges(transaction: Queryable, orgId: string, changes: EntityChange[]): Promise<void> {
   if (changes.length === 0) return;
+  const jobIds = changes.filter((change) => change.entityType === 'job').map((change) => change.entityId);
+  await rebuildJobDocuments(transaction, jobIds);
+
   const entityTypes = sql.param(changes.map((change) => change.entityType));
   const entityIds = sql.param(changes.map((change) => change.entityId));
   await transaction.execute(sql`

@@ -24,8 +24,14 @@ export class ErrorResponse {
 /** A handler whose request stays open until the app aborts it. */
 export const withholdResponse = () => new Promise<never>(() => {});
 
-function rejectOnAbort({ signal }: InternalAxiosRequestConfig): Promise<never> {
-  return new Promise((_resolve, reject) => signal?.addEventListener?.('abort', () => reject(new CanceledError())));
+function raceWithAbort(result: unknown, { signal }: InternalAxiosRequestConfig): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const rejectAsCanceled = () => reject(new CanceledError());
+    signal?.addEventListener?.('abort', rejectAsCanceled);
+    Promise.resolve(result)
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener?.('abort', rejectAsCanceled));
+  });
 }
 
 /** An axios adapter with canned responses. A route without a handler fails as if there were no connection. */
@@ -48,7 +54,7 @@ export class StubServer {
     const request = { route, params: config.params ?? {}, body };
     this.requests.push(request);
 
-    const data = await Promise.race([handler(request), rejectOnAbort(config)]);
+    const data = await raceWithAbort(handler(request), config);
     const response = { data, status: 200, statusText: '', headers: {}, config };
     if (!(data instanceof ErrorResponse)) return response;
     throw new AxiosError(data.code, AxiosError.ERR_BAD_RESPONSE, config, null, { ...response, status: data.status });

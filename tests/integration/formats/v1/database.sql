@@ -118,6 +118,10 @@ CREATE TABLE public.invites (
     expires_at timestamp(3) with time zone NOT NULL,
     used_by uuid
 );
+CREATE TABLE public.job_documents (
+    job_id uuid NOT NULL,
+    json text NOT NULL
+);
 CREATE TABLE public.jobs (
     id uuid NOT NULL,
     org_id uuid NOT NULL,
@@ -270,38 +274,39 @@ INSERT INTO drizzle.__drizzle_migrations VALUES (2, 'c3a3b612995f412a5d3a6e45ccb
 INSERT INTO drizzle.__drizzle_migrations VALUES (3, '21e51f66cac443a661515755612fae2896c77702738b04fc049a31f3e2c980fb', 1799577001813);
 INSERT INTO drizzle.__drizzle_migrations VALUES (4, '5b77b0acedab2b68a21c0dff40915ae2dc367e18ff94e1edb7f9ec9ede7b2b0c', 1799577002729);
 INSERT INTO drizzle.__drizzle_migrations VALUES (5, '40dcf46b8a54c6f42b8caa30d4682bde94324472a7abb94496888a98e7a9a1aa', 1799577119744);
-INSERT INTO public.change_log VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 1, '5f260715-a4e3-4a6b-90dd-1160570f7ebb', 'organization', '936036c8-8c66-463c-9a2f-6ac06e90b089', '2027-01-10 12:13:39.468+00');
-INSERT INTO public.change_log VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 2, 'ae36d94f-fe19-432a-818e-b02b0daae883', 'customer', 'aed97c36-78c5-4f52-86b0-08b15097a64e', '2027-01-10 12:13:39.486+00');
-INSERT INTO public.change_log VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 3, 'ff2c08bc-51a5-4f6a-bc2a-05b7608e3e35', 'organization', '936036c8-8c66-463c-9a2f-6ac06e90b089', '2027-01-10 12:13:39.513+00');
-INSERT INTO public.change_log VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 4, 'e0ed56a9-0ef4-4c48-82c1-3bc83b0eadda', 'job', '2619914c-f633-4728-bf03-f097942fdadc', '2027-01-10 12:13:39.513+00');
-INSERT INTO public.change_log VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 5, 'e8298ea2-68a1-4a41-9718-775fc55e8fe9', 'organization', '936036c8-8c66-463c-9a2f-6ac06e90b089', '2027-01-10 12:13:39.554+00');
-INSERT INTO public.change_log VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 6, '33b62c98-7925-48d9-92c0-eba81c37d1fd', 'job', 'ed954f5f-0c21-4482-8564-d27667698911', '2027-01-10 12:13:39.554+00');
-INSERT INTO public.change_log VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 7, 'e494a490-304b-4eb6-9a16-a00fc4d42798', 'template', 'f190d9d3-5047-4a36-9cdb-7edc4eb04440', '2027-01-10 12:13:39.581+00');
-INSERT INTO public.change_log VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 8, 'fe54a59c-7016-4acd-a25b-70640b5bb11b', 'job', '2619914c-f633-4728-bf03-f097942fdadc', '2027-01-10 12:13:39.748+00');
-INSERT INTO public.change_log VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 9, 'e4f95f38-2194-47fc-9e39-fd199fc85eba', 'job', '2619914c-f633-4728-bf03-f097942fdadc', '2027-01-10 12:13:39.797+00');
-INSERT INTO public.change_log VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 10, '084dcaa6-a01e-4910-b72c-49422b7b9f55', 'job', 'ed954f5f-0c21-4482-8564-d27667698911', '2027-01-10 12:13:39.797+00');
-INSERT INTO public.confirmed_pins OVERRIDING SYSTEM VALUE VALUES (1, '936036c8-8c66-463c-9a2f-6ac06e90b089', '2619914c-f633-4728-bf03-f097942fdadc', NULL, '12 Quarry Lane, Lakeside', '12 quarry ln lakeside', '', 44.48, -73.2);
-INSERT INTO public.customers VALUES ('aed97c36-78c5-4f52-86b0-08b15097a64e', '936036c8-8c66-463c-9a2f-6ac06e90b089', 'Zoë Marchetti', '0802 555 0111', NULL, '', NULL, NULL, DEFAULT);
-INSERT INTO public.jobs VALUES ('2619914c-f633-4728-bf03-f097942fdadc', '936036c8-8c66-463c-9a2f-6ac06e90b089', 1, 'aed97c36-78c5-4f52-86b0-08b15097a64e', 'Brompton C Line', '12 Quarry Lane, Lakeside', 44.48, -73.2, NULL, NULL, NULL, 'collected', 'Fit a rack', '', '2027-01-10 12:13:39.506+00', '2027-01-10 12:13:39.799+00', NULL, 2, DEFAULT);
-INSERT INTO public.media VALUES ('51b2f9d4-f016-43de-b8a9-7667bfe18e4e', '2619914c-f633-4728-bf03-f097942fdadc', '1320a2b8-3a46-450b-853a-ebe78e3cae9c', '936036c8-8c66-463c-9a2f-6ac06e90b089/2619914c-f633-4728-bf03-f097942fdadc/51b2f9d4-f016-43de-b8a9-7667bfe18e4e.jpg', NULL, 16, 12, '2027-01-10 12:13:39.59+00');
-INSERT INTO public.memberships VALUES ('0a581f23-ee6a-480e-8ee4-434ba975a56f', '936036c8-8c66-463c-9a2f-6ac06e90b089', '1320a2b8-3a46-450b-853a-ebe78e3cae9c', 'manager', true);
-INSERT INTO public.notes OVERRIDING SYSTEM VALUE VALUES ('296c7dc8-3eb9-4545-bc6b-4ec73daeda01', '2619914c-f633-4728-bf03-f097942fdadc', '1320a2b8-3a46-450b-853a-ebe78e3cae9c', 'internal', 'Rear hub is loose', '2027-01-10 12:13:39.506+00', 1, DEFAULT);
-INSERT INTO public.organizations VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 'Lakeside Cycles', 'all', '1320a2b8-3a46-450b-853a-ebe78e3cae9c', '2027-01-10 12:13:39.468+00', 10, 2);
-INSERT INTO public.processed_operations VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', '29b5ab76-c1de-4ef9-9809-2e0c5eb2c16c', '{"id": "29b5ab76-c1de-4ef9-9809-2e0c5eb2c16c", "outcome": "applied"}');
-INSERT INTO public.processed_operations VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 'c41b8450-4a87-4f89-8f9c-38e6c0f476eb', '{"id": "c41b8450-4a87-4f89-8f9c-38e6c0f476eb", "outcome": "applied"}');
-INSERT INTO public.processed_operations VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', '62cfdd4c-6aaa-4084-8d60-8e7e932714e7', '{"id": "62cfdd4c-6aaa-4084-8d60-8e7e932714e7", "outcome": "applied"}');
-INSERT INTO public.processed_operations VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', '5fd7862d-56ef-46f6-8545-850dcc562fd2', '{"id": "5fd7862d-56ef-46f6-8545-850dcc562fd2", "outcome": "applied"}');
-INSERT INTO public.processed_operations VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 'a2858c59-f99a-4ee7-a0b9-00461cb182bd', '{"id": "a2858c59-f99a-4ee7-a0b9-00461cb182bd", "outcome": "applied"}');
-INSERT INTO public.processed_operations VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 'c118dcc8-4205-4879-ba67-30d81f1bcc17', '{"id": "c118dcc8-4205-4879-ba67-30d81f1bcc17", "outcome": "applied"}');
-INSERT INTO public.processed_operations VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 'b07cdc2c-f706-4ec2-9481-e42ddebd8283', '{"id": "b07cdc2c-f706-4ec2-9481-e42ddebd8283", "outcome": "applied"}');
-INSERT INTO public.processed_operations VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', '01c476f3-3063-40f0-9d3c-7d75266b114d', '{"id": "01c476f3-3063-40f0-9d3c-7d75266b114d", "outcome": "applied"}');
-INSERT INTO public.processed_operations VALUES ('936036c8-8c66-463c-9a2f-6ac06e90b089', 'afc9294f-cd5e-4aae-8c11-99141f2b4e52', '{"id": "afc9294f-cd5e-4aae-8c11-99141f2b4e52", "code": "JOB_NOT_FOUND", "field": "jobId", "message": "job ed954f5f-0c21-4482-8564-d27667698911 does not exist", "outcome": "rejected"}');
-INSERT INTO public.service_items VALUES ('02e0c38c-e9c9-4f51-bfce-f5105ad790cf', '2619914c-f633-4728-bf03-f097942fdadc', 'Replace chain', false, 0, NULL, NULL);
-INSERT INTO public.status_events VALUES ('62cfdd4c-6aaa-4084-8d60-8e7e932714e7', '2619914c-f633-4728-bf03-f097942fdadc', 0, 'booked', 'collected', '1320a2b8-3a46-450b-853a-ebe78e3cae9c', '2027-01-10 12:13:39.506+00', false);
-INSERT INTO public.templates VALUES ('f190d9d3-5047-4a36-9cdb-7edc4eb04440', '936036c8-8c66-463c-9a2f-6ac06e90b089', 'Full service', '{"Index gears"}');
-INSERT INTO public.tokens VALUES ('375b142f-1adf-458c-aa85-bd67a3a1a651', 'DnyKdg9F4AQ27LK-Hq1jq_fah1L5kt45E5jyFGX0bIs', '1320a2b8-3a46-450b-853a-ebe78e3cae9c', NULL, NULL, '2027-01-10 12:13:39.44+00', '2027-01-10 12:13:39.454+00', '2027-04-10 12:13:39.455+00');
-INSERT INTO public.users VALUES ('1320a2b8-3a46-450b-853a-ebe78e3cae9c', 'fixture@example.com', 'Alex Rivera', NULL, '$argon2id$v=19$m=19456,t=2,p=1$OrrCaqyEJUdnb/xdsS7n+Q$mxQUwJavzkIT0rS05uYIRDKU1v2n6NOh5qzb1eJrXt8', 'KBhjOdRWCRaRfHyM55c62otJU1DUU-QdhOZWJTBpisU', '2027-01-10 12:13:39.401+00');
-SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 5, true);
+INSERT INTO drizzle.__drizzle_migrations VALUES (6, '4b44117179bbcbb1398f0f1b3a9098f6d4ce733d81e870bb7d9109a1cf8c44b3', 1799582983744);
+INSERT INTO public.change_log VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 1, '9c0b8d9e-3464-4591-9daf-d9f23667db3d', 'organization', '5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '2027-01-10 12:20:19.598+00');
+INSERT INTO public.change_log VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 2, 'c97eff7b-54c7-4f31-be0b-0ca42fab84e0', 'customer', '626bde86-df86-4df9-95cd-f3d2d3aa5007', '2027-01-10 12:20:19.62+00');
+INSERT INTO public.change_log VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 3, 'b38adb6d-7242-448d-80fe-ca4fbc024668', 'organization', '5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '2027-01-10 12:20:19.655+00');
+INSERT INTO public.change_log VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 4, '22e65679-95f2-4456-a9bc-69a09b0a7420', 'job', '6632c9d6-5adf-4547-af02-c356462d87a8', '2027-01-10 12:20:19.655+00');
+INSERT INTO public.change_log VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 5, '8ec1082c-1688-4963-bba4-c131155c6333', 'organization', '5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '2027-01-10 12:20:19.724+00');
+INSERT INTO public.change_log VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 6, '709f0f96-fd99-4f55-86a4-6b30093775a8', 'job', 'f992c516-6a53-42e9-aebf-40790c108b00', '2027-01-10 12:20:19.724+00');
+INSERT INTO public.change_log VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 7, '51dd5cad-c2ad-4bdb-b62a-2a72beefa64c', 'template', 'c81cb6a3-08ed-4386-b12e-b42d6b9d7839', '2027-01-10 12:20:19.765+00');
+INSERT INTO public.change_log VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 8, '88cc74c3-70c0-4d69-9466-27833a06aef9', 'job', '6632c9d6-5adf-4547-af02-c356462d87a8', '2027-01-10 12:20:19.97+00');
+INSERT INTO public.change_log VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 9, '50c5d32c-cbf0-4c61-8014-ae037adb2dfc', 'job', '6632c9d6-5adf-4547-af02-c356462d87a8', '2027-01-10 12:20:20.063+00');
+INSERT INTO public.change_log VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 10, 'bae51b87-8ffc-4e5f-bd9e-e247ef80377d', 'job', 'f992c516-6a53-42e9-aebf-40790c108b00', '2027-01-10 12:20:20.063+00');
+INSERT INTO public.confirmed_pins OVERRIDING SYSTEM VALUE VALUES (1, '5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '6632c9d6-5adf-4547-af02-c356462d87a8', NULL, '12 Quarry Lane, Lakeside', '12 quarry ln lakeside', '', 44.48, -73.2);
+INSERT INTO public.customers VALUES ('626bde86-df86-4df9-95cd-f3d2d3aa5007', '5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 'Zoë Marchetti', '0802 555 0111', NULL, '', NULL, NULL, DEFAULT);
+INSERT INTO public.jobs VALUES ('6632c9d6-5adf-4547-af02-c356462d87a8', '5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 1, '626bde86-df86-4df9-95cd-f3d2d3aa5007', 'Brompton C Line', '12 Quarry Lane, Lakeside', 44.48, -73.2, NULL, NULL, NULL, 'collected', 'Fit a rack', '', '2027-01-10 12:20:19.648+00', '2027-01-10 12:20:20.07+00', NULL, 2, DEFAULT);
+INSERT INTO public.media VALUES ('546fe614-f8c9-47fd-b378-de6d58eac5ea', '6632c9d6-5adf-4547-af02-c356462d87a8', '4de65a31-37ef-47a9-a9d5-96f408faf702', '5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3/6632c9d6-5adf-4547-af02-c356462d87a8/546fe614-f8c9-47fd-b378-de6d58eac5ea.jpg', NULL, 16, 12, '2027-01-10 12:20:19.786+00');
+INSERT INTO public.memberships VALUES ('d8e77ce2-c72f-4be9-bcc8-1a745a99d393', '5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '4de65a31-37ef-47a9-a9d5-96f408faf702', 'manager', true);
+INSERT INTO public.notes OVERRIDING SYSTEM VALUE VALUES ('daf5204a-7b93-42f3-bedb-48ce3c571174', '6632c9d6-5adf-4547-af02-c356462d87a8', '4de65a31-37ef-47a9-a9d5-96f408faf702', 'internal', 'Rear hub is loose', '2027-01-10 12:20:19.648+00', 1, DEFAULT);
+INSERT INTO public.organizations VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 'Lakeside Cycles', 'all', '4de65a31-37ef-47a9-a9d5-96f408faf702', '2027-01-10 12:20:19.598+00', 10, 2);
+INSERT INTO public.processed_operations VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '74317407-63bf-4e46-85b9-a425262ed3e4', '{"id": "74317407-63bf-4e46-85b9-a425262ed3e4", "outcome": "applied"}');
+INSERT INTO public.processed_operations VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '85e77525-4849-431b-a548-f8d1cf064f2b', '{"id": "85e77525-4849-431b-a548-f8d1cf064f2b", "outcome": "applied"}');
+INSERT INTO public.processed_operations VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '60e1480e-6d8e-4ecc-be55-54a2641a2e41', '{"id": "60e1480e-6d8e-4ecc-be55-54a2641a2e41", "outcome": "applied"}');
+INSERT INTO public.processed_operations VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 'e5e3ec56-b339-4fdc-9fb1-e44f6f3e39a4', '{"id": "e5e3ec56-b339-4fdc-9fb1-e44f6f3e39a4", "outcome": "applied"}');
+INSERT INTO public.processed_operations VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '69ed67ff-ab95-4c3e-beea-193fa51633c8', '{"id": "69ed67ff-ab95-4c3e-beea-193fa51633c8", "outcome": "applied"}');
+INSERT INTO public.processed_operations VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 'efe6e752-500e-4b5b-a58c-f04ff4eecba1', '{"id": "efe6e752-500e-4b5b-a58c-f04ff4eecba1", "outcome": "applied"}');
+INSERT INTO public.processed_operations VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '805db464-0a93-4d5a-9ef1-59b405df2331', '{"id": "805db464-0a93-4d5a-9ef1-59b405df2331", "outcome": "applied"}');
+INSERT INTO public.processed_operations VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 'd29f2f34-eeb3-446c-976b-2769cd5e0129', '{"id": "d29f2f34-eeb3-446c-976b-2769cd5e0129", "outcome": "applied"}');
+INSERT INTO public.processed_operations VALUES ('5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', '8d358d63-e088-416a-8909-a28ff73bb705', '{"id": "8d358d63-e088-416a-8909-a28ff73bb705", "code": "JOB_NOT_FOUND", "field": "jobId", "message": "job f992c516-6a53-42e9-aebf-40790c108b00 does not exist", "outcome": "rejected"}');
+INSERT INTO public.service_items VALUES ('83e3bc0a-3049-4fa6-896c-dbda5b54487c', '6632c9d6-5adf-4547-af02-c356462d87a8', 'Replace chain', false, 0, NULL, NULL);
+INSERT INTO public.status_events VALUES ('60e1480e-6d8e-4ecc-be55-54a2641a2e41', '6632c9d6-5adf-4547-af02-c356462d87a8', 0, 'booked', 'collected', '4de65a31-37ef-47a9-a9d5-96f408faf702', '2027-01-10 12:20:19.648+00', false);
+INSERT INTO public.templates VALUES ('c81cb6a3-08ed-4386-b12e-b42d6b9d7839', '5dba9e05-ba39-4aa0-8366-f5d5c0baf9e3', 'Full service', '{"Index gears"}');
+INSERT INTO public.tokens VALUES ('9e0c4adc-f1a1-4b41-854a-93a6baf2f6ab', 'ilYjPWltbeEMdr0PSzzhiWneybijxfESZneRwBoBkgg', '4de65a31-37ef-47a9-a9d5-96f408faf702', NULL, NULL, '2027-01-10 12:20:19.556+00', '2027-01-10 12:20:19.57+00', '2027-04-10 12:20:19.572+00');
+INSERT INTO public.users VALUES ('4de65a31-37ef-47a9-a9d5-96f408faf702', 'fixture@example.com', 'Alex Rivera', NULL, '$argon2id$v=19$m=19456,t=2,p=1$/U4Vw0DrVDhrqnSxFgFTSg$2hcc1Fg0WK+sTXgmM0+aWORodX4JsQmBlskX61qSU/I', '8dGXzgcOmAJONbLxu0QEVs63ni_5MzKXaEnUvM-x-eM', '2027-01-10 12:20:19.507+00');
+SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 6, true);
 SELECT pg_catalog.setval('public.confirmed_pins_id_seq', 1, true);
 SELECT pg_catalog.setval('public.notes_sequence_seq', 1, true);
 SELECT pg_catalog.setval('public.streets_id_seq', 1, false);
@@ -319,6 +324,8 @@ ALTER TABLE ONLY public.invites
     ADD CONSTRAINT invites_code_unique UNIQUE (code);
 ALTER TABLE ONLY public.invites
     ADD CONSTRAINT invites_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.job_documents
+    ADD CONSTRAINT job_documents_pkey PRIMARY KEY (job_id);
 ALTER TABLE ONLY public.jobs
     ADD CONSTRAINT jobs_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.media
@@ -392,6 +399,8 @@ ALTER TABLE ONLY public.invites
     ADD CONSTRAINT invites_org_id_organizations_id_fk FOREIGN KEY (org_id) REFERENCES public.organizations(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.invites
     ADD CONSTRAINT invites_used_by_users_id_fk FOREIGN KEY (used_by) REFERENCES public.users(id);
+ALTER TABLE ONLY public.job_documents
+    ADD CONSTRAINT job_documents_job_id_jobs_id_fk FOREIGN KEY (job_id) REFERENCES public.jobs(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.jobs
     ADD CONSTRAINT jobs_assigned_mechanic_id_users_id_fk FOREIGN KEY (assigned_mechanic_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.jobs

@@ -16,6 +16,8 @@ import { organizationRoutes } from './modules/organizations/organizations.routes
 import { syncRoutes } from './modules/sync/sync.routes.js';
 
 export const routes: Route[] = [
+  // Most requests are sync, and Express tries the routes in order.
+  ...syncRoutes,
   // Service
   ...healthRoutes,
   // Files. These precede the customer and job routes, whose id parameters also match `export`.
@@ -32,7 +34,6 @@ export const routes: Route[] = [
   ...inviteRoutes,
   ...apiTokenRoutes,
   // Workshop data
-  ...syncRoutes,
   ...historyRoutes,
   ...jobRoutes,
   ...customerRoutes,

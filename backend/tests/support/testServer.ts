@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -9,6 +8,7 @@ import { createApp } from '../../src/app.js';
 import { parseConfig } from '../../src/config/config.js';
 import { closeContext, openContext } from '../../src/core/context.js';
 import { migrateDatabase } from '../../src/core/database.js';
+import { createHttpServer } from '../../src/core/httpServer.js';
 import { createTemporaryDatabase } from './temporaryDatabase.js';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -21,7 +21,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     parseConfig({ DATABASE_URL: database.url, MEDIA_DIRECTORY: mediaDirectory, LOG_LEVEL: 'error', ...environment }),
   );
   await migrateDatabase(context.database);
-  const httpServer = createServer(createApp(context)).listen(0, '127.0.0.1');
+  const httpServer = createHttpServer(createApp(context)).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
 
   return {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { JobFormInput } from '../../domain/booking/jobForm';
 import { getItemLimitMessage, listMissingTitles } from '../../domain/checklist';
+import { formatCount } from '../../domain/text';
 import type { Template } from '../../domain/types';
 import { TemplateChips } from '../templates/TemplateChips';
 import { Button } from '../ui/Button';
